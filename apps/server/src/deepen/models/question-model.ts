@@ -1,0 +1,16 @@
+import type { DeepenRequest } from '@journal/core/api/deepen.ts';
+import type { Asked } from '../asker.ts';
+
+export type Answer =
+  /** Raw text, not yet through the reply guard. */
+  { kind: 'wrote'; text: string } | { kind: 'care' } | Exclude<Asked, { kind: 'replied' }>;
+
+export interface QuestionModel {
+  /** False for the stand-in, whose questions no language model wrote. */
+  readonly ai: boolean;
+  answer(request: DeepenRequest, signal: AbortSignal): Promise<Answer>;
+  close(): Promise<void>;
+}
+
+/** The model cannot be had. The message is one line for the operator, and never holds a reflection. */
+export class ModelUnavailable extends Error {}
