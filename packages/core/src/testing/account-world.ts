@@ -1,0 +1,5 @@
+import type { AccountWorld } from '../account/account.ts';
+
+export function testAccountWorld(_shared: object): AccountWorld {
+  return {};
+}
