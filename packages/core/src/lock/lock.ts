@@ -1,9 +1,11 @@
+import { createStore, type Store } from '../store.ts';
+
 export type LockWorld = object;
 
 export interface Lock {
-  erase(): Promise<void>;
+  readonly locked: Store<boolean>;
 }
 
 export function createLock(_parts: object, _world: LockWorld): Lock {
-  return { erase: async () => undefined };
+  return { locked: createStore(false) };
 }
