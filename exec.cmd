@@ -1,0 +1,2 @@
+@rem Windows has no exec, which "npm start" uses elsewhere so that signals reach the server and not a shell.
+@%*
