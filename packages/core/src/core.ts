@@ -2,6 +2,7 @@ import { openAccount, type Account, type AccountWorld } from './account/account.
 import { createApi, type ServerFetch } from './api/client.ts';
 import { createArchive, type Archive, type ArchiveWorld } from './archive/archive.ts';
 import { createBells, type Bells, type BellsWorld } from './bells/bells.ts';
+import { createCareMessage, type CareMessage } from './follow-up/care-message.ts';
 import { createConsent, type Consent } from './follow-up/consent.ts';
 import { createDeepenClient } from './follow-up/deepen-client.ts';
 import { createFollowUps, type FollowUps } from './follow-up/follow-ups.ts';
@@ -45,6 +46,7 @@ export interface Core {
   journal: Journal;
   account: Account;
   consent: Consent;
+  careMessage: CareMessage;
   followUps: FollowUps;
   practice: Practice;
   today: Today;
@@ -81,10 +83,11 @@ async function assemble(world: World, db: Database): Promise<Core> {
   const { plan } = account;
   const client = createDeepenClient(api, account.authorizedApi);
   const consent = createConsent(settings, client);
+  const careMessage = createCareMessage(journal);
   const followUps = createFollowUps({ ...base, consent, plan, client });
   const practice = await openPractice({ ...base, followUps });
   const today = await openToday({ ...base, plan, session: practice.session });
-  const parts = { ...base, plan, consent, followUps, practice, today };
+  const parts = { ...base, plan, consent, careMessage, followUps, practice, today };
 
   const archive = createArchive(parts, world.archive);
   const bells = createBells(parts, world.bells);
@@ -99,6 +102,6 @@ async function assemble(world: World, db: Database): Promise<Core> {
     journal.announce();
   }
 
-  const features = { account, consent, followUps, practice, today, archive, bells, lock, voice };
+  const features = { account, consent, careMessage, followUps, practice, today, archive, bells, lock, voice };
   return { db, clock, settings, journal, ...features, eraseEverything };
 }

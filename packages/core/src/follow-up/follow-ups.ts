@@ -25,6 +25,8 @@ export interface FollowUps {
     choose: (session: Session) => Turn | undefined,
     keepOnPhone: boolean,
   ): Promise<void>;
+  /** Whether Send would transmit this text, given consent. */
+  wouldSend(session: Session, text: string, keepOnPhone: boolean): boolean;
   retry(sessionId: string, turnId: string): Promise<void>;
   /** Gives up on a failed turn's request, and takes one of the app's own questions. */
   askFromApp(sessionId: string, turnId: string): Promise<void>;
@@ -48,12 +50,12 @@ export function createFollowUps(parts: FollowUpParts): FollowUps {
   const oneAtATime = createQueue();
 
   /** The checks that keep words on the phone, in order. Null when a request may go. */
-  function holdBack(session: Session, turn: Turn, keepOnPhone: boolean): Outcome | null {
-    if (needsCare(turn.reflectionText)) return { kind: 'skipped', reason: 'care' };
+  function holdBack(session: Session, text: string, keepOnPhone: boolean): Outcome | null {
+    if (needsCare(text)) return { kind: 'skipped', reason: 'care' };
     if (keepOnPhone || settings.get().consent.state === 'declined')
       return { kind: 'skipped', reason: 'kept' };
-    if (excessLength(turn.reflectionText) > 0) return { kind: 'skipped', reason: 'unsent' };
-    if (turnsLeft(session, plan.get()) === 0) return { kind: 'skipped', reason: 'limit' };
+    if (excessLength(text) > 0) return { kind: 'skipped', reason: 'unsent' };
+    if (turnsLeft(session, plan.get()) === 0) return AT_LIMIT;
     return null;
   }
 
@@ -69,7 +71,7 @@ export function createFollowUps(parts: FollowUpParts): FollowUps {
     const turn = session && findTurn(session, turnId, 'pending');
     if (!turn) return null;
     const agreed = settings.get().consent;
-    const held = holdBack(session, turn, agreed.state !== 'granted');
+    const held = holdBack(session, turn.reflectionText, agreed.state !== 'granted');
     if (held || agreed.state !== 'granted') return held;
 
     const request = buildRequest(session, turn.reflectionText, turn.index);
@@ -115,7 +117,7 @@ export function createFollowUps(parts: FollowUpParts): FollowUps {
     await journal.change(tx, sessionId, (session) => {
       const turn = choose(session);
       if (!turn) return;
-      const held = holdBack(session, turn, keepOnPhone);
+      const held = holdBack(session, turn.reflectionText, keepOnPhone);
       if (held) return applyOutcome(session, turn, held, recent);
       turn.aiStatus = 'pending';
       turn.reason = null;
@@ -129,6 +131,7 @@ export function createFollowUps(parts: FollowUpParts): FollowUps {
 
   return {
     begin,
+    wouldSend: (session, text, keepOnPhone) => holdBack(session, text, keepOnPhone) === null,
     retry: (sessionId, turnId) => reopen(sessionId, turnId, false),
     askFromApp: (sessionId, turnId) => reopen(sessionId, turnId, true),
     report: async (report) => (await client.report(report)).kind === 'ok',

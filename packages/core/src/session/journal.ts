@@ -14,14 +14,14 @@ export interface Journal {
   remove(tx: Transaction, id: string): Promise<void>;
   /** For a bulk change made with SQL of its own. */
   announce(): void;
-  /** Each session as it is committed. */
-  readonly saved: Signal<Session>;
+  /** Each change to a session, as it is committed. */
+  readonly saved: Signal<{ before: Session; after: Session }>;
   /** Goes up whenever the archive would look different. */
   readonly revision: Store<number>;
 }
 
 export function createJournal(db: Database, clock: Clock): Journal {
-  const saved = createSignal<Session>();
+  const saved = createSignal<{ before: Session; after: Session }>();
   const revision = createStore(0);
   const announce = (): void => revision.set(revision.get() + 1);
 
@@ -43,7 +43,7 @@ export function createJournal(db: Database, clock: Clock): Journal {
       const after = { ...changed, updatedAt };
       await updateSession(tx, before, after);
       tx.afterCommit(() => {
-        saved.emit(after);
+        saved.emit({ before, after });
         if (!isOpen(before) || !isOpen(after)) announce();
       });
       return after;

@@ -49,8 +49,8 @@ export async function openPractice(parts: PracticeParts): Promise<Practice> {
   const draft = createDraft(db);
   if (resumed) draft.attach(resumed.session.id, resumed.draft);
 
-  journal.saved.subscribe((saved) => {
-    if (saved.id === session.get()?.id) session.set(saved);
+  journal.saved.subscribe(({ after }) => {
+    if (after.id === session.get()?.id) session.set(after);
   });
 
   function reflecting(): Session | null {

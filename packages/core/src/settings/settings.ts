@@ -20,6 +20,7 @@ const SettingsSchema = v.object({
   /** Local time as HH:MM. */
   reminderTime: v.nullish(v.pipe(v.string(), v.isoTime()), null),
   handsFree: v.optional(v.boolean(), false),
+  speechOfferDismissed: v.optional(v.boolean(), false),
 
   consent: v.optional(
     v.variant('state', [

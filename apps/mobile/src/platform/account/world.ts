@@ -1,0 +1,5 @@
+import type { AccountWorld } from '@journal/core/account/account.ts';
+
+export function accountWorld(): AccountWorld {
+  return {} as AccountWorld;
+}

@@ -1,0 +1,5 @@
+import type { LockWorld } from '@journal/core/lock/lock.ts';
+
+export function lockWorld(): LockWorld {
+  return {} as LockWorld;
+}

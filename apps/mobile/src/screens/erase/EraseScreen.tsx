@@ -1,0 +1,3 @@
+export function EraseScreen(): null {
+  return null;
+}

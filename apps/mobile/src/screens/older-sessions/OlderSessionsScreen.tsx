@@ -1,0 +1,3 @@
+export function OlderSessionsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HandsFree(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BellSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VoiceSection(): null {
+  return null;
+}

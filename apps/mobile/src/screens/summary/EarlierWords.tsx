@@ -1,0 +1,3 @@
+export function EarlierWords(_props: { session: import('@journal/core/session/session.ts').Session }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BellNotice(): null {
+  return null;
+}

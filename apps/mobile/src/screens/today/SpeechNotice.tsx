@@ -1,0 +1,3 @@
+export function SpeechNotice(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RescueAction(_props: { world: import('@journal/core/core.ts').World }): null {
+  return null;
+}

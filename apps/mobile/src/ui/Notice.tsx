@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './Text';
+import { space, useColors } from './theme';
+
+interface NoticeProps {
+  message: string;
+  /** Read out at once, for something that has gone wrong. */
+  alert?: boolean;
+  /** What to do about it: Buttons of the `quiet` kind. */
+  children?: ReactNode;
+}
+
+export function Notice({ message, alert, children }: NoticeProps): ReactElement {
+  return (
+    <View style={[styles.notice, { backgroundColor: useColors().tint }, !!children && styles.withActions]}>
+      <Text variant="caption" role={alert ? 'alert' : undefined} aria-live={alert ? 'polite' : undefined}>
+        {message}
+      </Text>
+      {!!children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.m, paddingVertical: 14, borderRadius: space.m },
+  withActions: { paddingBottom: space.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l },
+});
