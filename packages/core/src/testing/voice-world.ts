@@ -57,13 +57,16 @@ function testRecognizer(): TestRecognizer {
           recognizer.open = false;
           soon({ type: 'ended' });
         },
-        release() {
-          recognizer.open = false;
-          listener = null;
-        },
+        abort: () => void (recognizer.open = false),
+        detach: () => void (listener = null),
       };
     },
-    emit: (...events) => events.forEach((event) => listener?.(event)),
+    emit(...events) {
+      for (const event of events) {
+        if (event.type === 'ended' || event.type === 'started') recognizer.open = event.type === 'started';
+        listener?.(event);
+      }
+    },
     say(phrase) {
       const words = phrase.split(' ');
       words.forEach((_, at) =>

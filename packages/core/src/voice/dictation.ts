@@ -148,6 +148,7 @@ export function createDictation(parts: DictationParts): Dictation {
       hear({ type: 'ended' });
       if (!spell.wanted) break;
       const lasting = LASTING_ERRORS[error ?? ''];
+      if (lasting === 'no-language') model.forget();
       if (lasting) return lasting;
       const worked =
         SILENCES.includes(error ?? '') || (error !== 'no-start' && clock.now() - began >= HEALTHY_RUN_MS);

@@ -78,6 +78,7 @@ function follow(step: Step, event: FlowEvent, hasWords: boolean): Step {
       if (step.name === 'cue') return { name: 'listening', cued: true };
       return step.name === 'bell' || step.name === 'asking' ? LISTENING : step;
     case 'words-heard':
+      if (step.name === 'closing') return { name: 'sending' };
       return step.name === 'listening' ? LISTENING : step;
     case 'silence-lasted':
       if (step.name !== 'listening') return step;

@@ -1,8 +1,14 @@
 import type { Recognizer } from './recognizer.ts';
 import type { SpeechModel } from './speech-model.ts';
 
-export type MicrophoneObstacle =
-  'unsupported' | 'no-language' | 'needs-download' | 'denied' | 'no-microphone';
+const OBSTACLES = ['unsupported', 'no-language', 'needs-download', 'denied', 'no-microphone'] as const;
+
+/** What keeps the microphone from opening at all. */
+export type MicrophoneObstacle = (typeof OBSTACLES)[number];
+
+export function isObstacle(problem: string | null): problem is MicrophoneObstacle {
+  return OBSTACLES.some((obstacle) => obstacle === problem);
+}
 
 export type Clearance = { language: string } | { obstacle: MicrophoneObstacle };
 

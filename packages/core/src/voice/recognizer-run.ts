@@ -24,18 +24,23 @@ export function runRecognizer(
     let error: string | null = null;
     let cancelDeadline = clock.after(START_WITHIN_MS, () => {
       error = 'no-start';
-      end();
+      giveUp();
     });
 
     function end(): void {
       cancelDeadline();
-      recognition.release();
+      recognition.detach();
       resolve(error);
+    }
+
+    function giveUp(): void {
+      end();
+      recognition.abort();
     }
 
     function expectEnd(): void {
       cancelDeadline();
-      cancelDeadline = clock.after(END_WITHIN_MS, end);
+      cancelDeadline = clock.after(END_WITHIN_MS, giveUp);
     }
 
     function close(): void {

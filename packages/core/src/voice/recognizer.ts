@@ -18,8 +18,10 @@ export type MicrophoneAccess = 'granted' | 'denied' | 'unasked' | 'no-microphone
 export interface Recognition {
   /** Closes the microphone. The last words and `ended` follow. */
   stop(): void;
-  /** Closes the microphone if it is still open. No event follows. */
-  release(): void;
+  /** Closes the microphone of a recognizer that has stopped answering. */
+  abort(): void;
+  /** No event is delivered after this. */
+  detach(): void;
 }
 
 /** Speech recognition that cannot use a network. */

@@ -1,6 +1,8 @@
 import type { Clock } from '../time/clock.ts';
 import { baseLanguage, sameTag } from './languages.ts';
 
+/** A little slower than the voice's own pace. */
+export const SPEAKING_RATE = 0.9;
 /** Far slower than any voice, so that only an engine that has hung runs out of time. */
 const MS_PER_CHARACTER = 200;
 const WARM_UP_MS = 10_000;

@@ -11,15 +11,18 @@ export type ModelStatus =
 
 /** Whether the device's language can be recognised without a network. Null until the first check. */
 export interface SpeechModel extends Store<ModelStatus | null> {
+  /** Asking the system is slow, so `ready` is remembered. The recognizer refuses a model that has since gone. */
   check(): Promise<ModelStatus>;
+  forget(): void;
   download(): Promise<void>;
 }
 
 export function createSpeechModel(recognizer: Recognizer, deviceLanguage: () => string): SpeechModel {
   const status = createStore<ModelStatus | null>(null);
+  let lookedFor = '';
 
   async function look(): Promise<ModelStatus> {
-    const tag = deviceLanguage();
+    const tag = (lookedFor = deviceLanguage());
     // A system that cannot answer has confirmed nothing.
     const models = await recognizer.models(wantedLanguages(tag)).catch(() => null);
     if (!models) return { kind: 'unsupported' };
@@ -33,7 +36,8 @@ export function createSpeechModel(recognizer: Recognizer, deviceLanguage: () => 
   }
 
   async function check(): Promise<ModelStatus> {
-    const found = await look();
+    const known = status.get();
+    const found = known?.kind === 'ready' && lookedFor === deviceLanguage() ? known : await look();
     status.set(found);
     return found;
   }
@@ -42,6 +46,7 @@ export function createSpeechModel(recognizer: Recognizer, deviceLanguage: () => 
     get: status.get,
     subscribe: status.subscribe,
     check,
+    forget: () => status.set(null),
     async download() {
       const offer = status.get();
       if (offer?.kind !== 'downloadable' || offer.download === 'running') return;

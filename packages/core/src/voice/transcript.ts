@@ -59,7 +59,7 @@ function replacesPhrase(transcript: Transcript, heard: TranscriptEvent & { type:
       return heard.final && kept >= 0.5;
     case 'open': {
       const collapsed = after.length <= OPENING_WORDS && before.length >= after.length + 2 * OPENING_WORDS;
-      if (collapsed) return false;
+      if (collapsed && !heard.final) return false;
       if (extendsIt || heard.at - transcript.heardAt < PAUSE_MS) return true;
       if (heard.final) return before.length < OPENING_WORDS || kept >= 0.5;
       // In doubt both are kept: a doubled word can be deleted, and a lost one cannot be had back.

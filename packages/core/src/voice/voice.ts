@@ -1,10 +1,10 @@
-import type { Practice } from '../session/practice.ts';
+import type { Lock } from '../lock/lock.ts';
 import type { Store } from '../store.ts';
-import type { Clock } from '../time/clock.ts';
 import { createDictation, type Dictation } from './dictation.ts';
+import { createHandsFree, type HandsFree, type HandsFreeParts } from './hands-free.ts';
 import { presence } from './presence.ts';
 import type { Recognizer } from './recognizer.ts';
-import type { Synthesizer } from './speaker.ts';
+import { createSpeaker, type Synthesizer } from './speaker.ts';
 import { createSpeechModel, type SpeechModel } from './speech-model.ts';
 
 export interface VoiceWorld {
@@ -18,18 +18,19 @@ export interface VoiceWorld {
 export interface Voice {
   model: SpeechModel;
   dictation: Dictation;
+  handsFree: HandsFree;
 }
 
-interface VoiceParts {
-  clock: Clock;
-  practice: Practice;
+interface VoiceParts extends Pick<HandsFreeParts, 'clock' | 'settings' | 'practice' | 'consent' | 'bells'> {
   foreground: Store<boolean>;
-  lock: { locked: Store<boolean> };
+  lock: Pick<Lock, 'locked'>;
 }
 
 export function createVoice(parts: VoiceParts, world: VoiceWorld): Voice {
   const present = presence(parts.foreground, parts.lock.locked);
   const model = createSpeechModel(world.recognizer, world.language);
-  const dictation = createDictation({ ...parts, ...world, present, model });
-  return { model, dictation };
+  const speaker = createSpeaker(world.synthesizer, parts.clock, world.language);
+  const shared = { ...parts, ...world, present, model };
+  const dictation = createDictation(shared);
+  return { model, dictation, handsFree: createHandsFree({ ...shared, dictation, speaker }) };
 }

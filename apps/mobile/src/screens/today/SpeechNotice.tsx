@@ -1,3 +1,53 @@
-export function SpeechNotice(): null {
-  return null;
+import type { HandsFreeObstacle } from '@journal/core/voice/hands-free.ts';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { AppState } from 'react-native';
+import { useCore, useStore } from '../../core-context';
+import { attempt } from '../../parts/attempt';
+import { VoiceNotice } from '../../parts/VoiceNotice';
+import { Button } from '../../ui/Button';
+
+/** Whatever would keep the person from speaking is said here, before the sitting. */
+export function SpeechNotice(): ReactElement | null {
+  const { handsFree, speechOfferDismissed } = useStore(useCore().settings);
+  if (handsFree) return <HandsFreeWarning />;
+  return speechOfferDismissed ? null : <DownloadOffer />;
+}
+
+/** Runs whenever Today comes into view, also on the way back from the system's settings. */
+function useOnView(look: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      look();
+      const subscription = AppState.addEventListener('change', (state) => state === 'active' && look());
+      return () => subscription.remove();
+    }, [look]),
+  );
+}
+
+function DownloadOffer(): ReactElement {
+  const { voice, settings } = useCore();
+  useOnView(voice.model.check);
+  const dismiss = (): void => attempt(settings.update({ speechOfferDismissed: true }));
+  return (
+    <VoiceNotice problem="needs-download">
+      <Button kind="quiet" tone="soft" label="Not now" onPress={dismiss} />
+    </VoiceNotice>
+  );
+}
+
+function HandsFreeWarning(): ReactElement | null {
+  const { handsFree } = useCore().voice;
+  const [obstacle, setObstacle] = useState<HandsFreeObstacle | 'unreachable' | null>(null);
+  useOnView(useCallback(() => void handsFree.findObstacle().then(setObstacle), [handsFree]));
+  if (!obstacle) return null;
+  return (
+    <VoiceNotice problem={obstacle} then="This sitting will not be hands-free.">
+      <Button
+        kind="quiet"
+        label="Set up hands-free"
+        onPress={() => attempt(handsFree.turnOn().then(setObstacle))}
+      />
+    </VoiceNotice>
+  );
 }
