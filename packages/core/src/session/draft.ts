@@ -33,10 +33,13 @@ export function createDraft(db: Database): DraftControl {
     draft.set(value);
     if (saveIsQueued) return;
     saveIsQueued = true;
-    db.read(async (sql) => {
+    db.write(async (tx) => {
       saveIsQueued = false;
-      if (sessionId !== null) await saveDraft(sql, sessionId, draft.get());
-    }).catch(ignoreStorageError);
+      if (sessionId !== null) await saveDraft(tx, sessionId, draft.get());
+    }).catch((error: unknown) => {
+      saveIsQueued = false;
+      ignoreStorageError(error);
+    });
   }
 
   return {
