@@ -11,6 +11,7 @@ import { described } from './http/contract.ts';
 import { limitBody } from './http/limit-body.ts';
 import { refuse } from './http/refusals.ts';
 import { webApp } from './http/web-app.ts';
+import { pageRoutes } from './pages/routes.ts';
 import type { Parts } from './parts.ts';
 import { reportRoutes } from './reports/routes.ts';
 
@@ -46,6 +47,7 @@ export function createApp(parts: Parts, tryOutRoutes: Hono | undefined): Hono {
   app.route('/', reportRoutes(parts));
   app.route('/auth', authRoutes(parts));
   app.route('/entitlements', entitlementRoutes(parts));
+  app.route('/', pageRoutes(parts));
   if (tryOutRoutes) app.route('/try-out', tryOutRoutes);
 
   app.get(
