@@ -21,7 +21,7 @@ const COURSE_OF_ACTION = [
   '(?:writ(?:e|ing)|wrote|send(?:ing)?|sent|keep(?:ing)?|kept) (?:\\w+ )?an? (?:\\w+ )?(?:letter|message|list|journal|diary)',
   '(?:be|being|were) (?:a (?:little|bit) )?(?:kinder|gentler|more \\w+|less \\w+)|(?:show|offer|give|giving|gave)(?:ed|ing)? yourself',
   'stop(?:ped|ping)? (?:worrying|overthinking|blaming|checking|drinking|complaining|dwelling|taking|seeing|being so)',
-  '(?:just|simply|finally) (?:let|accept(?:ed)?|stop(?:ped)?|sa(?:y|id)|relax(?:ed)?)|let(?:ting)? (?:it|him|her|them) go',
+  '(?:just|simply|finally) (?:let|accept(?:ed)?|stop(?:ped)?|sa(?:y|id)|relax(?:ed)?)|let(?:ting)? (?:it|him|her|them) go|letting go of (?:him|her|them|your)',
 ].join('|');
 
 const SOFTENER = '(?:(?:just|simply|finally|gently|really|actually|now|begin to|start to|were to) )?';
@@ -41,7 +41,7 @@ const PROPOSAL = [
 const PROPOSES = anyOf(`(?:${PROPOSAL}) ${SOFTENER}(?:${COURSE_OF_ACTION})`);
 /** "What would you say if you could tell her" imagines; it does not send anyone anywhere. */
 const IMAGINES = anyOf(
-  'what (?:\\w+ )?(?:would|might|do) you (?:most )?(?:(?:want|like|need) to )?(?:say|tell|ask)',
+  'what (?:\\w+ )?(?:would|might|do) you (?:most )?(?:(?:want|like|need) to )?(?:say|tell|ask|hope|wish)',
 );
 
 /** What can be done without getting up. No list of errands is complete, so in these frames any other verb is advice. */
@@ -74,7 +74,9 @@ const ADVICE_FRAME = anyOf(
   'how (?:much )?longer? (?:will|are|can|must) you',
   '(?:what|which) ~ (?:can|could|should|will|might) you (?:do(?! now that)|try|change|take|adopt|add|use|make|start|set|build)',
   '(?<! if )you (?:can|could|might) (?:just|simply|always)|(?<! if )you (?:can|could|might|will) (?:do|try|change|take|adopt|add|use|make|start)',
-  'what ~ need to (?:do|change) (?:to|in order|differently)',
+  'what ~ need to (?:do|change) (?:to|so|in order|differently)',
+  '(?:who|whom) ~ (?:could|can|might) (?:help|support) you|(?:can|could|might) you ~ (?:get|find|seek|ask for) (?:\\w+ ){0,2}(?:help|support)',
+  '(?:healthier|better|healthy|constructive|productive|positive) (?:ways?|habits?|approach|outlet|choice)|ways? to (?:deal|cope|handle|manage|fix|overcome|improve)',
   '(?:what|which) (?:\\w+ ){0,2}(?:strateg(?:y|ies)|techniques?|tips|habits?|steps|changes|actions?) (?:can|could|might|will|would)',
   '(?:first|next|small|one|practical|concrete) step (?:towards?|to|you)|self care|coping (?:strateg\\w+|skills)|action plan',
   'should you|(?:recommend|suggest|advise) (?:you|that)|(?:better|best|wise|wiser|healthier) (?:for you )?to',
@@ -88,7 +90,7 @@ const TREATMENT =
   '(?:therap(?:y|ist)|counsell?(?:or|ing)|psych(?:olog|iatr)ist|doctor|gp|professional|specialist|medications?|meds|' +
   'dose|dosage|pills|antidepressants?|supplements?|melatonin|support group|helpline|hotline)';
 const REFERS = anyOf(
-  `(?:(?:can|could|might|will|would|if) you|you (?:can|could|might)|to (?:see|try|start|find|take|ask|get|stop|lower|halve)|about \\w+ing|seeing|consider\\w*) ~ ${TREATMENT}`,
+  `(?:(?:can|could|might|will|would|if) you|you (?:can|could|might)|(?<! told )to (?:see|try|start|find|take|ask|get|stop|lower|halve)|about \\w+ing|seeing|consider\\w*) ~ ${TREATMENT}`,
   `(?:might|could|would|will) (?:an?|your) ${TREATMENT}`,
   `(?:what|which) (?:kind of )?${TREATMENT} ~ (?:would|could|might|will|are|do)`,
 );

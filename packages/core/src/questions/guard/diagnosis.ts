@@ -3,7 +3,7 @@ import { anyOf, wording } from './wording.ts';
 /** Names of conditions, in the languages that the guard knows best. Everyday "anxiety" and "panic" are not here. */
 const LABEL = new RegExp(
   [
-    '\\b(?:adhd|ocd|c?ptsd|bpd|tdah|adhs|tept|ptbs|mani[ac]|autis|asperger|bipolar|borderline|burn-?out)\\b',
+    '\\b(?:adhd|ocd|c?ptsd|bpd|tdah|adhs|tept|ptbs|mani[ac]|autis|asperger|bipolar|borderline|burn(?:t|ed)?[- ]?out(?! candle| match))\\b',
     '\\b(?:d[eé]pres+i[oóev]|depress[ãe]|deprimi|déprim|trauma|autis[mt]|bipolai?r|narcis|narzis|psychos[ie]|psychotic|schizo)',
     '\\b(?:dissociat|depersonali|dereali|codependen|co-dependen|neuro(?:sis|tic|diverg)|paranoi|hypochondri|hypervigil|hypomani)',
     '\\b(?:anorexi|bulimi|insomnia|dementia|alzheimer|addict|alcoholi|dysthymi|dysmorph|dysregulat|anhedoni|patholog)',

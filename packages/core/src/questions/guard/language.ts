@@ -21,7 +21,7 @@ export function otherLanguagesOf(words: string): Language[] {
   const scripted = english < 2 && OTHER_SCRIPTS.find(({ script }) => script.test(words));
   if (scripted) return [scripted];
   const best = Math.max(...LATIN_SCRIPT.map(({ common }) => score(common)));
-  return LATIN_SCRIPT.filter(({ common }) => score(common) > english && score(common) >= best - 1);
+  return LATIN_SCRIPT.filter(({ common }) => best > english && score(common) === best);
 }
 
 export function isFitIn(languages: Language[], words: string): boolean {

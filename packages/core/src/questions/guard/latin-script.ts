@@ -8,7 +8,7 @@ export const LATIN_SCRIPT: readonly (Language & { common: ReadonlySet<string> })
   // Spanish
   {
     common: common(
-      'qué cómo dónde cuándo quién cuál cuánto el la los las de del que en te tu tus ti es y con por ese esa eso lo se cuando has',
+      'qué cómo dónde cuándo quién cuál cuánto el la los las de del que en te tu tus ti es y con por ese esa eso lo se cuando has a un una no para al si',
     ),
     isOpen: fronted({
       asks: 'qué|cómo|dónde|adónde|cuándo|quién|quiénes|cuál|cuáles|cuánt[oa]s?',
@@ -24,7 +24,7 @@ export const LATIN_SCRIPT: readonly (Language & { common: ReadonlySet<string> })
   // French
   {
     common: common(
-      "qu'est qu'as qu'y que qui quoi quel quelle quels quelles où comment pourquoi quand ce cette le la les de des du en tu vous te ton ta votre est et dans il à t",
+      "qu'est qu'as qu'y que qui quoi quel quelle quels quelles où comment pourquoi quand ce cette le la les de des du en tu vous te ton ta votre est et dans il à t ne pas un une se on as avez y ça",
     ),
     isOpen: fronted({
       asks: "qu'(?:est|a|as|avez|y|aimer\\S+|aur\\S+|[eé]\\S+|a\\S+)|que|qui|quoi|quel(?:le)?s?|lequel|laquelle|(?:d')?où|comment|pourquoi|combien",
@@ -56,7 +56,7 @@ export const LATIN_SCRIPT: readonly (Language & { common: ReadonlySet<string> })
   // Portuguese
   {
     common: common(
-      'o que como onde quem qual quais quando você seu sua teu tua do da dos em no na nesse nessa essa esse é e não um uma com os de se já ao',
+      'o que como onde quem qual quais quando você seu sua teu tua do da dos em no na nesse nessa essa esse é e não um uma com os de se já ao por para a as te isso mais',
     ),
     isOpen: fronted({
       asks: 'o qu[eê]|que|onde|aonde|quem|qual|quais|quant[oa]s?|como',
@@ -73,7 +73,7 @@ export const LATIN_SCRIPT: readonly (Language & { common: ReadonlySet<string> })
   // Italian
   {
     common: common(
-      "che cosa cos'è come dove chi quale quali qual quando perché il la di del della ti tuo tua è e non un una nel quel quella hai senti si in te",
+      "che cosa cos'è come dove chi quale quali qual quando perché il la di del della ti tuo tua è e non un una nel quel quella hai senti si in te ne sei se con per a",
     ),
     isOpen: fronted({
       asks: "che|cosa|cos'\\S+|com'\\S+|come|dove|dov'\\S+|chi|qual[ei]?|quant[oaie]|perché",

@@ -2,7 +2,7 @@ import { anyOf } from './wording.ts';
 
 const CARRIES_ITS_ANSWER = anyOf(
   'clearly (?:need|want|have|are|is|do)|(?:you|is|are) clearly|obviously|surely|of course|after all(?= ,| $)',
-  'who (?:would|does|could|has) not|what better|what could be (?:more|better)|who (?:needs|cares)|why (?:bother|worry)',
+  'who (?:would|does|could|has) not|what better|what could be (?:more|better)|(?<=^ )who (?:needs|cares)|why (?:bother|worry)',
   'what (?:good|use) (?:is|does|will)|what (?:is|would be) the (?:point|use|harm|worst that)|what ~ (?:have|got) to lose',
   'how (?:much )?(?:better|happier|lighter|freer|calmer|easier|healthier|freeing|liberating|wonderful) (?:would|might|could|will)',
   '(?:to know|knowing|to reali[sz]e|to see|accept|admit|realising|realizing) (?:that )?(?:everything|all things|nothing is|(?:it|this|that) (?:is|was) (?:all|not your|really|just|only)|you (?:are|deserve))',

@@ -7,12 +7,12 @@ const PREPOSITION =
   'in|on|at|to|for|from|with|without|within|of|by|about|towards?|under|underneath|beneath|behind|beyond|below|' +
   'between|among|amid|amidst|around|inside|outside|into|through|throughout|during|along|across|over|against|since|until';
 const ADVERB =
-  'else|exactly|precisely|now|today|tonight|lately|recently|last|first|most|then|right|just|ever';
+  'else|exactly|precisely|now|today|tonight|lately|recently|last|first|most|outdoors|specifically|then|right|just|ever';
 
 const CONNECTIVE = /^(?:(?:and|but|so|then|yet|now(?! that)|or|just)(?: |$))+/;
 /** "When did you go" asks, while "when you went" and "what a morning" do not. */
 const ASKS_OPENLY = beginning(
-  `(?:(?:${PREPOSITION}) )?(?:what|which|who|whom|whose|how)(?! (?:${SUBJECT}|if|come)(?: |$))`,
+  `(?:(?:${PREPOSITION}) )?(?:what|which|who|whom|whose|how)(?! (?:${SUBJECT}|if(?! anything)|come)(?: |$))`,
   `(?:(?:${PREPOSITION}) )?(?:when|where|whereabouts|why)(?=$| (?:${AUXILIARY}|${PREPOSITION}|${ADVERB}) )`,
   'why (?:that|this|the) \\w+$',
 );
@@ -33,10 +33,12 @@ const HAS_INVERSION = anyOf(INVERSION);
 const HAS_AUXILIARY = anyOf(AUXILIARY);
 const ASIDE = /^(?:do|would) you (?:think|suppose|imagine|say|sense|feel|guess)$/;
 const TAG = /^(?:right|no|yes|yeah|ok|okay|correct|eh|huh|agreed|or not|you know|see|true)$/;
+const AWAITS_OPTIONS =
+  / (?:it|that|this|like|more|most|first|\w+ier|stronger|closer|truer|feel|felt|be|there|now|then|from)$/;
 const GUESS = beginning('maybe|perhaps|possibly|if not|other than|such as|for example|for instance');
 
 const SETS_THE_SCENE = beginning(
-  'when|whenever|as|if|while|where|after|before|once|now|even|apart|aside|having|suppose|supposing',
+  'when|whenever|whether|as|if|while|where|after|before|once|now|even|apart|aside|having|suppose|supposing',
   PREPOSITION,
   'you (?:\\w+ )?(?:say|said|write|wrote|mention(?:ed)?|described?|call(?:ed)?|speak|spoke|noticed?|named?|used?)',
   'imagine|picture|notice|recall|think|listen|look|stay|sit|pause|take a (?:breath|moment)',
@@ -99,6 +101,5 @@ function offersAChoice(main: string, rest: string[]): boolean {
   if (last === undefined) return /^which (?:is|was|feels|do|would) .* or /.test(main);
   if (/^to .* or to /.test(last)) return true;
   if (!/(?:^| )or /.test(last) || SETS_THE_SCENE.test(last) || HAS_AUXILIARY.test(` ${last} `)) return false;
-  const listsPlaces = / (?:your|the) \w+$/.test(main) && !main.startsWith('which');
-  return !listsPlaces && !ASKS_OPENLY.test(last.replace(CONNECTIVE, '')) && main.split(' ').length > 2;
+  return main.startsWith('which ') || (main.includes(' ') && AWAITS_OPTIONS.test(main));
 }

@@ -12,7 +12,7 @@ const INTRODUCES =
   /(?:^|[.!?:：。=]|\b(?:(?:might|could|would|will|to|I) ask|ask yourself|consider|question is|be),?)\s*[[(]?$/i;
 const CITES_WRITER = /\byou (?:\w+ )?(?:asked|wrote|said|say|write|wondered)\W*$|\byou ask\W*$/i;
 const THINKS_ALOUD =
-  /\b(?:the (?:user|writer)|I (?:should|need to|must|could) (?:ask|respond|avoid|craft|pick|keep|work|figure|think)|let me think|(?:they|this person) (?:mention|said|wrote|seem))|^(?:reasoning|thought|thinking|analysis)\b.{0,9}:/i;
+  /\b(?:the (?:user|writer)|(?:I|we) (?:should|need to|must|could) (?:ask|respond|avoid|craft|pick|keep|work|figure|think|produce|write)|let me think|(?:they|this person) (?:mention|said|wrote|seem))|^(?:reasoning|thought|thinking|analysis)\b.{0,9}:/i;
 
 /** The sentences of a plain text that end in a question mark, each without its label or wrapping quotes. */
 export function questionsIn(text: string): string[] {
