@@ -19,7 +19,16 @@ export function createSignal<Event = void>(): Signal<Event> & { emit(event: Even
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    emit: (event) => [...listeners].forEach((listener) => listener(event)),
+    emit(event) {
+      for (const listener of [...listeners]) {
+        try {
+          listener(event);
+        } catch (error) {
+          // Still reported, but a fault in one feature must not keep a saved change from the others.
+          void Promise.reject(error);
+        }
+      }
+    },
   };
 }
 
