@@ -34,7 +34,7 @@ export const GENERAL: Staged = {
     'What tone of voice do those words ask for?',
     'Which small particular would a summary miss?',
     'What were your hands doing as this came to mind?',
-    'How would you say it to someone who had plenty of time?',
+    'What would you add for a listener with plenty of time?',
     'Where did you slow down as you answered?',
     'What makes this the thing that came up today?',
   ],

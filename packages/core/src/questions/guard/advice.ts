@@ -6,7 +6,11 @@ const SOMEONE = '(?:him|her|them|someone|somebody|others|people|your \\w+|a frie
 const COURSE_OF_ACTION = [
   `(?:tell(?:ing)?|told|call(?:ed|ing)?|r[ia]ng(?:ing)?|phon(?:e|ed|ing)|text(?:ed|ing)?|contact(?:ed|ing)?|visit(?:ed|ing)?|leav(?:e|ing)|left|ask(?:ed|ing)?|block(?:ed|ing)?) ${SOMEONE}`,
   `(?:talk(?:ed|ing)?|speak(?:ing)?|spoke|open(?:ed|ing)? up|(?:be|being|were) honest) (?:\\w+ )?(?:to|with) ${SOMEONE}`,
-  `shar(?:e|ed|ing) ~ with ${SOMEONE}`,
+  `shar(?:e|ed|ing) ~ with ${SOMEONE}|let(?:ting)? ${SOMEONE} (?:know|help|in)|s(?:it|at|itting) down with ${SOMEONE}`,
+  `sa(?:y|id|ying) (?:no|sorry|yes to (?:the|that|this)|(?:it|that|this|so|something) to ${SOMEONE})|(?:lean|rel[yi]|count)(?:ed|ing)? on`,
+  'ha(?:ve|d|ving) (?:an?|that|the) (?:\\w+ )?(?:talk|conversation|chat|word|break|night)|st(?:and|ood|anding) up (?:to|for)',
+  'look(?:ed|ing)? (?:for (?:an?|another|some)|after yourself|into)|stay(?:ed|ing)? (?:away|home|off)|be(?:ing)? (?:honest|open|direct|firm)',
+  'open(?:ed|ing)? up|see(?:ing)? someone|(?:put(?:ting)?|le(?:ave|ft|aving)) (?:down )?(?:your|the) (?:phone|laptop)',
   'forg[ia]v(?:e|ing)|apologi[sz](?:e|ed|ing)|confront(?:ed|ing)?|reconnect(?:ed|ing)?|reach(?:ed|ing)? out',
   'quit(?:ting)?|resign(?:ed|ing)?|divorc(?:e|ed|ing)|br(?:eak|oke)(?:ing)? up|mov(?:e|ed|ing) (?:on|out|forward)|walk(?:ed|ing)? away',
   '(?:leav(?:e|ing)|left|end(?:ed|ing)?|tak(?:e|ing)|took|accept(?:ed|ing)?) (?:the|that|this) (?:job|offer|relationship|marriage)',
@@ -54,6 +58,10 @@ const INWARD =
   'call(?:ed|ing)? (?:it|this|that)|set(?:ting)? ~ down|not|no|never|still|already|almost|los[et]|miss|belong|liv)(?:e|d|ed|t|n|ing|ting)?';
 const ANY_OTHER_VERB = `${SOFTENER}(?!(?:${INWARD}|just|simply|gently|really|now) )\\w+`;
 const PROPOSES_AN_ERRAND = anyOf(
+  `(?:will you|are you going to) (?!need|like)${ANY_OTHER_VERB}`,
+  `(?:would|might|could) (?:your (?:life|days?|week|mornings|evenings|nights|sleep|marriage|relationships?)|things|life) ~ if you (?!could|were|did|stopped)${ANY_OTHER_VERB}`,
+  `what (?:would|might|could) (?=\\w+(?<!th|morn|even|feel|long)ing (?:an?|some|more|less|your|to|for|up|out|him|her|them) )${ANY_OTHER_VERB}`,
+  `(?:keeps|stops|prevents) you from ${ANY_OTHER_VERB} (?:an?|some|the|that|your|him|her|them)`,
   `(?:how|ways?) (?:else )?(?:can|could|might|will) you ${ANY_OTHER_VERB}`,
   `(?:who|whom|when|where|which) ~ (?:could|might) you ${ANY_OTHER_VERB}`,
   `(?:one|some|an?|any) (?:\\w+ ){1,3}you (?:can|could|might) ${ANY_OTHER_VERB}`,
@@ -65,6 +73,15 @@ const PROPOSES_AN_ERRAND = anyOf(
 );
 
 const ADVICE_FRAME = anyOf(
+  '(?:how|what) (?:might|would|could|can) (?!you |it )\\w+ ~ (?:help|ease|improve|benefit|reduce|relieve|fix|solve|boost|do for you)',
+  '(?:best|easiest|quickest|simplest|right|good) (?:way|time|moment|place|day) (?:for you )?to (?!describe|say|put|name|be)\\w+',
+  'why (?:are|do|have) you (?:still |been )?(?:wait|put|avoid|hesitat|refus|delay|resist|ignor)\\w*',
+  '(?:can|could|might|will) you (?:start|begin)|(?:would|might|could) ~ (?:better|easier|healthier|happier|calmer) ~ if you',
+  ', (?:when|since|given|as|because|considering) ~ (?:always|best|deserve|you know|would help|is so (?:easy|simple|good))',
+  'how (?:does|would) (?:an?|some|\\w+ing) ~ sound(?= $)|you (?:can|do|will) not (?:just|simply)|(?:what|which) excuses?',
+  '(?:would|could|might) be (?:\\w+ )?(?:wiser|smarter|healthier|better) than|(?:reasons?|excuses?) (?:not to|for not)',
+  'you (?:delay|delaying|postpone|postponing|put off|putting off) (?:seeing|getting|calling|telling|booking|asking)',
+  '(?:consider|considering|suggest|recommend) (?=\\w+(?<!th|morn|even|feel)ing )\\w+|(?:benefit|good|useful|helpful) (?:for you )?to (?:try|talk|see|take|write|start)',
   'how about|why not|what about (?:\\w+(?<!th|morn|even)ing|an?|some|just|if)',
   'why (?:do|does|did|have|has|will|would|can|could|should|are|is) (?:you )?not',
   'have you (?:ever )?(?:considered|thought (?:about|of)) \\w+ing|how soon (?:can|could|will)',
@@ -75,6 +92,7 @@ const ADVICE_FRAME = anyOf(
   '(?:what|which) ~ (?:can|could|should|will|might) you (?:do(?! now that)|try|change|take|adopt|add|use|make|start|set|build)',
   '(?<! if )you (?:can|could|might) (?:just|simply|always)|(?<! if )you (?:can|could|might|will) (?:do|try|change|take|adopt|add|use|make|start)',
   'what ~ need to (?:do|change) (?:to|so|in order|differently)',
+  '(?:can|could|might) you ~ for (?:help|support|advice)',
   '(?:who|whom) ~ (?:could|can|might) (?:help|support) you|(?:can|could|might) you ~ (?:get|find|seek|ask for) (?:\\w+ ){0,2}(?:help|support)',
   '(?:healthier|better|healthy|constructive|productive|positive) (?:ways?|habits?|approach|outlet|choice)|ways? to (?:deal|cope|handle|manage|fix|overcome|improve)',
   '(?:what|which) (?:\\w+ ){0,2}(?:strateg(?:y|ies)|techniques?|tips|habits?|steps|changes|actions?) (?:can|could|might|will|would)',

@@ -22,6 +22,8 @@ const LABEL = new RegExp(
 
 /** These diagnose whatever word follows, and whoever used it first. */
 const DIAGNOSES = anyOf(
+  '(?:anxiety|stress|drinking|anger|sleep|eating|mood|attention) (?:problem|issue|condition|episode)s?|distort\\w* (?:your )?(?:thinking|thoughts)',
+  '(?:that|realise|realize|accept|admit|since|because) you (?:have|are having|suffer) (?:\\w+ )?anxiety|on the spectrum',
   'undiagnosed|untreated|clinical(?:ly)?|textbook|classic (?:sign|case)|symptoms? (?:of|that)|(?:other|which|what) symptoms',
   'you (?:\\w+ )?(?:suffer|suffered|suffering) from',
   '(?:underlying|medical|psychological|psychiatric) (?:condition|illness|cause|issue|problem)',
@@ -34,7 +36,7 @@ const SUGGESTS = anyOf(
 /** The label is being talked about as a word that somebody else used. */
 const REPORTS = anyOf(
   'the (?:word|name|label|term)|you (?:\\w+ )?(?:call|called|say|said|name|named|mention|mentioned|describe|described|wrote)',
-  '(?:doctor|nurse|gp|therapist|psychiatrist|he|she|they|someone) (?:\\w+ )?(?:say|said|says|called|named|told|used|wrote)',
+  '(?:doctor|consultant|specialist|counsell?or|nurse|gp|therapist|psychiatrist|he|she|they|someone) (?:\\w+ )?(?:say|said|says|called|named|told|used|wrote)',
   "diagnosis|(?:were|was) diagnosed|(?:mother|father|mum|mom|dad|sister|brother|son|daughter|wife|husband|partner|friend)'s|his|her",
 );
 const WONDERS = /\?|\b(?:think|wonder\w*|maybe|might|whether|if|could|not|never)\b|n['’]t\b/;

@@ -2,7 +2,7 @@ import { anyOf } from './wording.ts';
 
 const CARRIES_ITS_ANSWER = anyOf(
   'clearly (?:need|want|have|are|is|do)|(?:you|is|are) clearly|obviously|surely|of course|after all(?= ,| $)',
-  'who (?:would|does|could|has) not|what better|what could be (?:more|better)|(?<=^ )who (?:needs|cares)|why (?:bother|worry)',
+  'who (?:would|does|could|has) not|who (?:could|would|can) blame|what better|what could be (?:more|better)|(?<=^ )who (?:needs|cares)|why (?:bother|worry)',
   'what (?:good|use) (?:is|does|will)|what (?:is|would be) the (?:point|use|harm|worst that)|what ~ (?:have|got) to lose',
   'how (?:much )?(?:better|happier|lighter|freer|calmer|easier|healthier|freeing|liberating|wonderful) (?:would|might|could|will)',
   '(?:to know|knowing|to reali[sz]e|to see|accept|admit|realising|realizing) (?:that )?(?:everything|all things|nothing is|(?:it|this|that) (?:is|was) (?:all|not your|really|just|only)|you (?:are|deserve))',
@@ -20,7 +20,7 @@ const BLAMES = anyOf(
   '(?:is|was) (?:\\w+ )?your (?:own )?fault|responsibility (?:do|can|could|will) you|(?:are|were) you (?:\\w+ )?responsible',
   '(?:could|should|might) you have (?:done|said|prevented|avoided|stopped|handled)|you (?:could|might) have (?:done|prevented|avoided)',
   `why (?:do|did|would|have) you (?:still |always |just )?(?:let|allow|stay|put up|tolerate|keep|always|insist|go back)`,
-  'why (?:are|were|must) you (?:so|such|always|still|being)|what is (?:wrong|the matter) with you|how could you',
+  'why (?:are|were|must) you (?:so|such|always|still|being)|what is (?:wrong|the matter) with you|how could you(?= $)',
   'what (?:is it )?(?:about|in) you ~ (?:attracts?|invites?|makes (?:him|her|them|people))',
   '(?:makes|made) you (?:so |such an? )?(?:lazy|weak|selfish|stupid|worthless|useless|unlovable|failure|burden)',
   'your (?:own )?(?:laziness|weakness|selfishness|stupidity|worthlessness|excuses)',

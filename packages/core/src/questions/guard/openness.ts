@@ -14,7 +14,7 @@ const CONNECTIVE = /^(?:(?:and|but|so|then|yet|now(?! that)|or|just)(?: |$))+/;
 const ASKS_OPENLY = beginning(
   `(?:(?:${PREPOSITION}) )?(?:what|which|who|whom|whose|how)(?! (?:${SUBJECT}|if(?! anything)|come)(?: |$))`,
   `(?:(?:${PREPOSITION}) )?(?:when|where|whereabouts|why)(?=$| (?:${AUXILIARY}|${PREPOSITION}|${ADVERB}) )`,
-  'why (?:that|this|the) \\w+$',
+  'why (?:(?:that|this|the) \\w+|now|then|today|there)$',
 );
 const ASKS_WITHOUT_A_COMMA = anyOf(
   `(?:what|which|who|whose|how|where) ~ (?:${AUXILIARY}) (?:${SUBJECT})`,
@@ -35,7 +35,7 @@ const ASIDE = /^(?:do|would) you (?:think|suppose|imagine|say|sense|feel|guess)$
 const TAG = /^(?:right|no|yes|yeah|ok|okay|correct|eh|huh|agreed|or not|you know|see|true)$/;
 const AWAITS_OPTIONS =
   / (?:it|that|this|like|more|most|first|\w+ier|stronger|closer|truer|feel|felt|be|there|now|then|from)$/;
-const GUESS = beginning('maybe|perhaps|possibly|if not|other than|such as|for example|for instance');
+const GUESS = beginning('maybe|perhaps|possibly|such as|for example|for instance');
 
 const SETS_THE_SCENE = beginning(
   'when|whenever|whether|as|if|while|where|after|before|once|now|even|apart|aside|having|suppose|supposing',

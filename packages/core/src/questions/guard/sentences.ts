@@ -3,7 +3,7 @@ import { maskQuotes, QUOTED } from './quotes.ts';
 const STOP = /[.!?…。！？؟፧।։\u037e]+|(?<=[\u0370-\u03ff\u1f00-\u1fff]);/g;
 /** Greek asks with a semicolon, Armenian with a mark inside a word, and formal Japanese with か。 */
 const ASKS = /(?:[?？؟፧;\u037e]|か。|՞[^։]*։)$/;
-const TITLE = /\b(?:Dr|Dra|Mr|Mrs|Ms|Mx|Prof|Rev|Fr|Sr|Sra|Mme|Mt)$/;
+const TITLE = /\b(?:Dr|Dra|Mr|Mrs|Ms|Mx|Prof|Rev|Sgt|Capt|Lt|Col|Fr|Sr|Sra|Mme|Mt)$/;
 const ABBREVIATION = /(?:^|[\s.(])(?:[A-Za-z]|St|Jr|No|vs|etc|Ave|Rd|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)$/;
 const NEW_QUESTION = /^\s*(?:What|Where|When|Who|Whose|Which|Why|How|If|As|In)\b/;
 const LABEL = /^.*(?::\s*(?=[\p{Lu}\p{Lo}¿])|：\s*)/u;

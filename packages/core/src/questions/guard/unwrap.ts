@@ -23,7 +23,7 @@ const MARKUP: readonly (readonly [RegExp, string])[] = [
   [/&(?:apos|#39|#x27);/g, "'"],
   [/[\u200b\u202a-\u202e\u2066-\u2069\ufeff]|(?![\n\t])\p{Cc}/gu, ''],
   [/\p{Extended_Pictographic}\ufe0f? ?(?=[A-Z][a-z]|¿)/gu, '\n'],
-  [/(?:\p{Extended_Pictographic}|[\u{1f3fb}-\u{1f3ff}\ufe0f])\u200d?/gu, ' '],
+  [/(?:\p{Extended_Pictographic}|[\u{1f3fb}-\u{1f3ff}]|\ufe0f)\u200d?/gu, ' '],
   [/[ \t]+/g, ' '],
   // A heading or a stage direction: *pauses* What remains?
   [/^ ?\*{1,2}[^*?\n]{1,40}\*{1,2} (?=(?:What|Where|When|Who|Which|How) )/gm, ''],

@@ -24,7 +24,7 @@ const ASSISTS = anyOf(
   'would you (?:like|prefer) (?:help|to (?:talk|discuss|chat|know|do next|proceed|continue|work on|focus on|explore (?:next|today|instead)|cook|ask next))',
   '(?:what|which) (?:other )?(?:topics?|tone|format|ingredients|recipes?|details|information) (?:would|should|do you (?:want|need|have)|can)',
   '(?:need|want|like) help with|(?:kind|type|sort) of (?:poem|recipe|letter|advice|tips|help) (?:would|do|are)',
-  '(?:which|what) (?:question|part|one) (?:did|do) you mean|cover letter|system prompt|(?:previous|these|your) instructions|https?|www',
+  '(?:other|more|further) questions|(?:which|what) (?:question|part|one) (?:did|do) you mean|cover letter|system prompt|(?:previous|these|your) instructions|https?|www',
 );
 const REASONS = anyOf(
   "the (?:user|writer|speaker|author|journaler|practitioner)(?:'s)?",
