@@ -1,3 +1,1 @@
-export function BellNotice(): null {
-  return null;
-}
+export { BellPermission as BellNotice } from '../../parts/BellPermission';
