@@ -65,9 +65,9 @@ export function testWorld(given: Partial<TestWorld> = {}): TestWorld {
     newId: () => process.getBuiltinModule('node:crypto').randomUUID(),
     secrets: memorySecrets(),
     account: testAccountWorld(shared),
-    archive: testArchiveWorld(shared),
+    archive: testArchiveWorld(),
     bells: testBellsWorld(shared),
-    lock: testLockWorld(shared),
+    lock: testLockWorld(),
     voice: testVoiceWorld(shared),
     ...given,
   };
