@@ -27,6 +27,7 @@ export interface TestSynthesizer extends Synthesizer {
 export interface TestVoiceWorld extends VoiceWorld {
   recognizer: TestRecognizer;
   synthesizer: TestSynthesizer;
+  screenReader: boolean;
 }
 
 /** How long the test voice takes to say anything. */
@@ -102,10 +103,12 @@ function testSynthesizer(clock: Clock): TestSynthesizer {
 }
 
 export function testVoiceWorld({ clock }: { clock: Clock }): TestVoiceWorld {
-  return {
+  const world: TestVoiceWorld = {
+    screenReader: false,
     recognizer: testRecognizer(),
     synthesizer: testSynthesizer(clock),
     language: () => 'en-US',
-    screenReaderIsOn: async () => false,
+    screenReaderIsOn: async () => world.screenReader,
   };
+  return world;
 }

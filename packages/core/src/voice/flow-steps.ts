@@ -8,7 +8,7 @@ import type { Store } from '../store.ts';
 import type { Clock } from '../time/clock.ts';
 import type { Dictation } from './dictation.ts';
 import type { FlowEvent, Halt, Step } from './flow.ts';
-import { spokenHalt } from './messages.ts';
+import { INVITATION, spokenHalt } from './messages.ts';
 import type { Speaker } from './speaker.ts';
 
 /** How long a silence lasts before the cue, and after it. Finding the first words takes longest. */
@@ -54,8 +54,7 @@ export async function perform(step: Step, stay: Stay, parts: StepParts): Promise
     case 'asking':
       return ask(stay, parts);
     case 'bell':
-      await bells.quiet();
-      return stay.report({ type: 'fell-quiet' });
+      return say(INVITATION, stay, parts);
     case 'cue':
       await bells.ring('cue');
       return stay.report({ type: 'fell-quiet' });
@@ -74,14 +73,17 @@ export async function perform(step: Step, stay: Stay, parts: StepParts): Promise
   }
 }
 
-async function ask(stay: Stay, { practice, bells, speaker, clock }: StepParts): Promise<void> {
-  await stay.during(bells.quiet());
-  const session = practice.session.get();
+async function ask(stay: Stay, parts: StepParts): Promise<void> {
+  const session = parts.practice.session.get();
   if (!session) return;
   const medical = asksAboutMedicine(session.turns.at(-1)?.reflectionText ?? '');
   const question = currentQuestion(session);
-  const said = await stay.during(speaker.say(medical ? `${MEDICAL_LINE} ${question}` : question));
-  if (!said) return stay.report(trouble('no-voice'));
+  return say(medical ? `${MEDICAL_LINE} ${question}` : question, stay, parts);
+}
+
+async function say(text: string, stay: Stay, { bells, speaker, clock }: StepParts): Promise<void> {
+  await stay.during(bells.quiet());
+  if (!(await stay.during(speaker.say(text)))) return stay.report(trouble('no-voice'));
   stay.onLeave(clock.after(ECHO_MS, () => stay.report({ type: 'fell-quiet' })));
 }
 

@@ -6,7 +6,7 @@ export type Halt = 'care' | 'consent' | 'no-voice' | 'not-saved' | DictationProb
 
 /** The steps that make or take sound, and so wait while the app is away. */
 type Audible =
-  /** The bell that ended the sitting is fading. */
+  /** The bell that ended the sitting fades, and the person is invited to speak. */
   | { name: 'bell' }
   | { name: 'asking' }
   /** `cued`: the soft cue has sounded, and nothing has been said since. */

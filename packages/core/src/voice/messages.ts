@@ -24,6 +24,9 @@ export const VOICE_MESSAGES: Record<VoiceProblem, string> = {
   'not-saved': 'This could not be saved just now. Your words are still on the screen.',
 };
 
+/** A bell fades slowly, and closed eyes need to know when the microphone opens. */
+export const INVITATION = 'Speak when you are ready.';
+
 const HANDED_BACK = 'Hands-free has stopped. You can carry on from the screen.';
 
 export function spokenHalt(why: Halt): string {

@@ -21,7 +21,7 @@ const POOL = 150;
 const SHOWN_CHARACTERS = 110;
 
 const STATUS: Partial<Record<Step['name'], string>> = {
-  bell: 'When the bell fades, speak',
+  bell: 'The bell is fading',
   asking: 'Asking',
   listening: LISTENING_HERE,
   cue: 'There is time, if there is more',
@@ -77,7 +77,8 @@ export function HandsFree(): ReactElement | null {
 }
 
 function Awake(): null {
-  useKeepAwake();
+  // A browser may refuse the wake lock, and letting go of it would then throw.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return null;
 }
 
