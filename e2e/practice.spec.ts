@@ -106,7 +106,7 @@ test('acceptance 5: free turn limit', async ({ page }) => {
   await button(page, 'Finish').click();
   for (const text of [KETTLE, first, second, 'And then I made the tea.'])
     await expect(page.getByText(text)).toBeVisible();
-  await expect(page.getByText('Asked by the server, not AI')).toHaveCount(2);
+  await expect(page.getByText('Not from AI')).toHaveCount(2);
 });
 
 test('acceptance 7: question format', async ({ page }) => {

@@ -19,6 +19,7 @@ function project(platform) {
     displayName: platform,
     roots: ['<rootDir>'],
     testMatch: ['<rootDir>/**/*.test.ts?(x)'],
+    setupFiles: [...preset.setupFiles, '<rootDir>/src/testing/native-modules.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSLATED.join('|')})`,

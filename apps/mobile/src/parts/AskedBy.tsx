@@ -9,18 +9,18 @@ import { ReportSheet } from './ReportSheet';
 const LABELS: Record<Asker, string> = {
   ai: 'Asked by AI',
   app: 'Asked by the app',
-  'stand-in': 'Asked by the server, not AI',
+  'stand-in': 'Not from AI',
 };
 
-/** Says who asked a question, and lets a question from the server be reported. */
-export function AskedBy({ asker, question }: { asker: Asker; question: string }): ReactElement {
+/** Says who asked. Given the question, it also lets one from the server be reported. */
+export function AskedBy({ asker, question }: { asker: Asker; question?: string }): ReactElement {
   const [reporting, setReporting] = useState(false);
   return (
     <View style={styles.line}>
       <Text variant="caption" tone="soft">
         {LABELS[asker]}
       </Text>
-      {asker !== 'app' && (
+      {question && asker !== 'app' && (
         <Button
           kind="link"
           label="Report"
@@ -28,7 +28,7 @@ export function AskedBy({ asker, question }: { asker: Asker; question: string })
           onPress={() => setReporting(true)}
         />
       )}
-      {reporting && <ReportSheet question={question} onClose={() => setReporting(false)} />}
+      {question && reporting && <ReportSheet question={question} onClose={() => setReporting(false)} />}
     </View>
   );
 }

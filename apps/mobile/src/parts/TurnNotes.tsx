@@ -30,8 +30,7 @@ export function TurnNotes({ sessionId, turn }: { sessionId: string; turn: Turn }
           <Button kind="quiet" label="Retry" onPress={() => attempt(followUps.retry(sessionId, turn.id))} />
           <Button
             kind="quiet"
-            label="Use one of the app’s"
-            aria-label="Use one of the app’s questions"
+            label="Ask without AI"
             onPress={() => attempt(followUps.askFromApp(sessionId, turn.id))}
           />
         </Notice>

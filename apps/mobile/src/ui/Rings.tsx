@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useColors } from './theme';
 
 const RINGS = [
@@ -30,5 +30,7 @@ export const ringStyles = StyleSheet.create({
 
 /** A Screen's backdrop: rings spreading from its top corner. */
 export function CornerRings(): ReactElement {
-  return <Rings size={292} style={{ position: 'absolute', top: -70, right: -100 }} />;
+  // Smaller on a short screen, where the words start higher.
+  const size = useWindowDimensions().height < 720 ? 170 : 292;
+  return <Rings size={size} style={{ position: 'absolute', top: size * -0.24, right: size * -0.34 }} />;
 }

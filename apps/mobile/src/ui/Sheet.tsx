@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Heading } from './Heading';
 import { AboveKeyboard } from './Keyboard';
+import { FadeIn } from './motion';
 import { Text } from './Text';
 import { column, space, useColors } from './theme';
 
@@ -30,7 +31,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
       onRequestClose={onClose}
     >
       <AboveKeyboard>
-        <View style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + space.l }]}>
+        <FadeIn
+          ms={240}
+          style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + space.l }]}
+        >
           <View
             style={[styles.sheet, { backgroundColor: colors.background }]}
             onAccessibilityEscape={onClose}
@@ -44,7 +48,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
             </ScrollView>
           </View>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-        </View>
+        </FadeIn>
       </AboveKeyboard>
     </Modal>
   );

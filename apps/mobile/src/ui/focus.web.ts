@@ -6,7 +6,6 @@ export function moveFocusTo(text: TextInstance): void {
   if (active instanceof HTMLTextAreaElement && active.value !== '') return;
   const element = text as unknown as HTMLElement;
   element.tabIndex = -1;
-  element.style.outline = 'none';
   element.focus({ preventScroll: true });
 }
 

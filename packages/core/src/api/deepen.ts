@@ -42,3 +42,8 @@ export const REPORT_REASONS = ['advice', 'hurtful', 'unsafe', 'nonsense', 'other
 
 export const QuestionReport = v.object({ question: Question, reason: v.picklist(REPORT_REASONS) });
 export type QuestionReport = v.InferOutput<typeof QuestionReport>;
+
+/** All of the person's own words in a request. The reply guard lets a question use a term found here. */
+export function writersWords({ turns, reflection }: DeepenRequest): string {
+  return [...turns.map((turn) => turn.reflection), reflection].join('\n');
+}

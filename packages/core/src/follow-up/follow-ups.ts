@@ -1,5 +1,5 @@
 import type { Plan } from '../account/plan.ts';
-import type { QuestionReport } from '../api/deepen.ts';
+import { writersWords, type QuestionReport } from '../api/deepen.ts';
 import { needsCare } from '../questions/care.ts';
 import { createQueue } from '../queue.ts';
 import type { Journal } from '../session/journal.ts';
@@ -80,7 +80,7 @@ export function createFollowUps(parts: FollowUpParts): FollowUps {
       if (settings.get().consent === agreed) await settings.update({ consent: { state: 'unasked' } });
       return ask(sessionId, turnId, false);
     }
-    return outcomeOf(result, turn.reflectionText);
+    return outcomeOf(result, writersWords(request));
   }
 
   function settle(sessionId: string, sent: Turn, outcome: Outcome): Promise<unknown> {

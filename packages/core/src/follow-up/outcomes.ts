@@ -14,7 +14,7 @@ export type Outcome =
   | { kind: 'skipped'; reason: SkipReason }
   | { kind: 'failed'; failure: Failure };
 
-export function outcomeOf(result: ApiResult<DeepenReply>, reflection: string): Outcome {
+export function outcomeOf(result: ApiResult<DeepenReply>, written: string): Outcome {
   if (result.kind === 'unreachable') return { kind: 'failed', failure: 'unreachable' };
   if (result.kind === 'refused') {
     const { error } = result;
@@ -23,7 +23,7 @@ export function outcomeOf(result: ApiResult<DeepenReply>, reflection: string): O
   const reply = result.value;
   if (reply.care) return { kind: 'skipped', reason: 'care' };
   if (reply.question?.trim() === '') return { kind: 'failed', failure: 'no-reply' };
-  const question = reply.question && guardReply(reply.question, reflection);
+  const question = reply.question && guardReply(reply.question, written);
   if (!question) return { kind: 'skipped', reason: 'unusable' };
   return { kind: 'asked', question, by: reply.ai === false ? 'stand-in' : 'ai' };
 }

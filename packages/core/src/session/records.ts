@@ -1,5 +1,5 @@
 import { indexSession, unindexSession } from '../archive/search-index.ts';
-import type { Sql } from '../storage/database.ts';
+import type { Sql, SqlValue } from '../storage/database.ts';
 import { isOpen, type Session, type Turn } from './session.ts';
 
 export const SESSION_COLUMNS = `id, date, started_at AS startedAt, prompt_id AS promptId, prompt_text AS promptText,
@@ -7,6 +7,38 @@ export const SESSION_COLUMNS = `id, date, started_at AS startedAt, prompt_id AS 
 
 export const TURN_COLUMNS = `id, position AS "index", reflection_text AS reflectionText, input_mode AS inputMode,
   ai_question AS aiQuestion, asked_by AS askedBy, ai_status AS aiStatus, reason, created_at AS createdAt`;
+
+/** In the order of the table's columns. */
+export function sessionValues(key: number, session: Session): SqlValue[] {
+  return [
+    key,
+    session.id,
+    session.date,
+    session.startedAt,
+    session.promptId,
+    session.promptText,
+    session.category,
+    session.plannedSeconds,
+    session.elapsedSeconds,
+    session.status,
+    session.updatedAt,
+  ];
+}
+
+export function turnValues(sessionId: string, turn: Turn): SqlValue[] {
+  return [
+    sessionId,
+    turn.index,
+    turn.id,
+    turn.reflectionText,
+    turn.inputMode,
+    turn.aiQuestion,
+    turn.askedBy,
+    turn.aiStatus,
+    turn.reason,
+    turn.createdAt,
+  ];
+}
 
 export async function loadSession(sql: Sql, id: string): Promise<Session | null> {
   const [row] = await sql.all<Omit<Session, 'turns'>>(
@@ -23,19 +55,7 @@ export async function loadSession(sql: Sql, id: string): Promise<Session | null>
 
 export async function insertSession(tx: Sql, session: Session): Promise<void> {
   const key = await freeKey(tx, Date.parse(session.startedAt));
-  await tx.all('INSERT INTO sessions VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', [
-    key,
-    session.id,
-    session.date,
-    session.startedAt,
-    session.promptId,
-    session.promptText,
-    session.category,
-    session.plannedSeconds,
-    session.elapsedSeconds,
-    session.status,
-    session.updatedAt,
-  ]);
+  await tx.all('INSERT INTO sessions VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', sessionValues(key, session));
   for (const turn of session.turns) await putTurn(tx, session.id, turn);
   if (!isOpen(session)) await indexSession(tx, key, session);
 }
@@ -60,18 +80,10 @@ export async function deleteSession(tx: Sql, id: string): Promise<void> {
 }
 
 async function putTurn(tx: Sql, sessionId: string, turn: Turn): Promise<void> {
-  await tx.all('INSERT OR REPLACE INTO turns VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', [
-    sessionId,
-    turn.index,
-    turn.id,
-    turn.reflectionText,
-    turn.inputMode,
-    turn.aiQuestion,
-    turn.askedBy,
-    turn.aiStatus,
-    turn.reason,
-    turn.createdAt,
-  ]);
+  await tx.all(
+    'INSERT OR REPLACE INTO turns VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)',
+    turnValues(sessionId, turn),
+  );
 }
 
 async function freeKey(tx: Sql, wanted: number): Promise<number> {
