@@ -23,7 +23,8 @@ const LETTER = `(?:[a-zA-Z0-9]|(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}])`;
 // The bounds keep the work linear on text that is one endless word or pile of marks.
 const WORD = new RegExp(`(${UNSPACED}${ATTACHED}{0,8})|${LETTER}(?:${JOINER}?${LETTER}){0,99}`, 'gu');
 
-const PLAIN = /^[a-z0-9]+$/i;
+// Most words need no folding but of case: these are ASCII, kana, common Han and whole Hangul syllables.
+const PLAIN = /^[a-zA-Z0-9\u3041-\u3096\u30a1-\u30fa\u4e00-\u9fff\uac00-\ud7a3]+$/;
 const APOSTROPHES = new RegExp(APOSTROPHE, 'g');
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the Devanagari nukta, variation selectors.
 // Indic vowel signs, Thai tones and Japanese voicing marks make a different word, and stay.

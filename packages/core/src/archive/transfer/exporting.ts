@@ -16,8 +16,8 @@ const MUCH_AT_STAKE = 20;
 export interface Exporting {
   exportAs(format: 'markdown' | 'json', progress?: Progress): Promise<Saved>;
   backUp(progress?: Progress): Promise<Saved | { kind: 'needs-phrase' }>;
-  /** Enough sessions have begun since the last backup for the Archive to mention it. */
-  backupIsDue(): Promise<boolean>;
+  /** Enough sessions have begun since that backup for the Archive to mention it. */
+  backupIsDue(lastBackupAt: string | null): Promise<boolean>;
 }
 
 interface ExportParts {
@@ -71,8 +71,7 @@ export function createExporting({ db, clock, settings, phrase, files, cipher }: 
       return saved;
     },
 
-    async backupIsDue() {
-      const { lastBackupAt } = settings.get();
+    async backupIsDue(lastBackupAt) {
       const since = lastBackupAt === null ? 0 : Date.parse(lastBackupAt);
       const rows = await db.read((sql) =>
         sql.all('SELECT 1 FROM sessions WHERE key > ? LIMIT 1 OFFSET ?', [since, MUCH_AT_STAKE - 1]),
