@@ -62,6 +62,16 @@ test('dictation is live, local and editable, and outlasts a restart and a reload
   await expect(field(page)).toHaveValue('I miss Siân. Most days at dusk and at dawn');
 });
 
+test('the last words of a long dictation stay in view', async ({ page }) => {
+  const speech = await standInForSpeech(page);
+  await begin(page);
+  await reachReflect(page);
+  await button(page, START).click();
+  await expect.poll(speech.isOpen).toBe(true);
+  await speech.partial('and the rain went on '.repeat(100));
+  await expect.poll(() => field(page).evaluate((area) => area.scrollTop)).toBeGreaterThan(0);
+});
+
 test('the language is offered ahead of the first reflection', async ({ page }) => {
   const speech = await standInForSpeech(page, { model: 'downloadable' });
   await begin(page);

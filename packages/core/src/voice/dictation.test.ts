@@ -234,6 +234,8 @@ test('past 4,000 characters it stops with every word kept, and will not start ag
     false,
   ]);
   expect([await dictation.listen(), recognizer.runs.length]).toEqual(['too-long', 1]);
+  core.practice.draft.write('Shorter', 'typed');
+  expect(dictation.problem.get()).toBeNull();
 });
 
 test('a screen reader is given time to finish before the microphone opens', async () => {

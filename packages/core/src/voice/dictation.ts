@@ -74,6 +74,7 @@ export function createDictation(parts: DictationParts): Dictation {
 
   function close(spell: Spell): void {
     spell.wanted = false;
+    if (current?.spell === spell) hearing.set(false);
     if (spell.run) spell.run.stop();
     else finish(spell, null);
   }
@@ -138,7 +139,7 @@ export function createDictation(parts: DictationParts): Dictation {
     while (spell.wanted) {
       const began = clock.now();
       spell.run = runRecognizer(recognizer, clock, language, (event) => {
-        if (event.type === 'started') return hearing.set(true);
+        if (event.type === 'started') return hearing.set(spell.wanted);
         if (event.type === 'level') return level.emit(event.level);
         falseStarts = 0;
         hear({ ...event, at: clock.now() });
@@ -182,6 +183,9 @@ export function createDictation(parts: DictationParts): Dictation {
 
   // A problem belongs to the words that it came with.
   practice.session.subscribe(() => problem.set(null));
+  draft.subscribe(() => {
+    if (problem.get() === 'too-long' && excessLength(draft.get().text) === 0) problem.set(null);
+  });
 
   return { listening, hearing, problem, level, listen, stop };
 }

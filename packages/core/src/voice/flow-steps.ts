@@ -66,11 +66,19 @@ export async function perform(step: Step, stay: Stay, parts: StepParts): Promise
       await practice.finish();
       return present.get() ? bells.ring('closing') : undefined;
     case 'halted':
-      await stay.during(bells.quiet());
-      if (!present.get()) return;
-      stay.onLeave(present.subscribe(speaker.hush));
-      await speaker.say(spokenHalt(step.why));
+      return explain(step.why, stay, parts);
   }
+}
+
+/** The message lasts until the person takes over, so that an opened microphone never hears it. */
+async function explain(why: Halt, stay: Stay, parts: StepParts): Promise<void> {
+  const { practice, dictation, consent, bells, speaker, present } = parts;
+  for (const touched of [dictation.listening, practice.draft, consent.asking]) {
+    stay.onLeave(touched.subscribe(() => stay.report({ type: 'released' })));
+  }
+  stay.onLeave(present.subscribe(speaker.hush));
+  await stay.during(bells.quiet());
+  if (present.get()) await speaker.say(spokenHalt(why));
 }
 
 async function ask(stay: Stay, parts: StepParts): Promise<void> {

@@ -93,10 +93,6 @@ export function createHandsFree(parts: HandsFreeParts): HandsFree {
   present.subscribe(() => {
     if (!present.get()) dispatch({ type: 'app-left' });
   });
-  // A tap on the microphone silences a message that is still being read out.
-  dictation.listening.subscribe(() => {
-    if (dictation.listening.get() && step.get().name === 'halted') leave();
-  });
 
   return {
     step,

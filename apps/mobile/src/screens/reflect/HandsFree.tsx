@@ -65,7 +65,7 @@ export function HandsFree(): ReactElement | null {
               <Text variant="title" heading={1} centered>
                 {question}
               </Text>
-              {askedBy && <AskedBy asker={askedBy} question={question} />}
+              {askedBy && <AskedBy asker={askedBy} />}
             </View>
             <Pool step={step} />
             <LastWords />
