@@ -4,8 +4,15 @@ import type { LockWorld, Proof } from '@journal/core/lock/lock.ts';
 const STORED_ID = 'lock-passkey';
 const ES256 = -7;
 const RS256 = -257;
+const FLAGS_BYTE = 32;
+const USER_VERIFIED = 0b100;
 
 const challenge = (): Uint8Array<ArrayBuffer> => crypto.getRandomValues(new Uint8Array(32));
+
+/** Asking for verification is not enough: a browser passes on an answer that says none took place. */
+function proofIn(authenticatorData: ArrayBuffer): Proof {
+  return new DataView(authenticatorData).getUint8(FLAGS_BYTE) & USER_VERIFIED ? 'owner' : 'refused';
+}
 
 async function available(): Promise<boolean> {
   // A passkey belongs to a host name, so there is none at a numeric address.
@@ -26,23 +33,22 @@ async function enrol(): Promise<Proof> {
     },
   })) as PublicKeyCredential;
   localStorage.setItem(STORED_ID, JSON.stringify([...new Uint8Array(passkey.rawId)]));
-  return 'owner';
+  return proofIn((passkey.response as AuthenticatorAttestationResponse).getAuthenticatorData());
 }
 
-/** The browser rejects unless the device has verified its owner. */
 async function verify(): Promise<Proof> {
   if (!(await available())) return 'no-passcode';
   const stored = localStorage.getItem(STORED_ID);
   if (stored === null) return enrol();
   const id = new Uint8Array(JSON.parse(stored) as number[]);
-  await navigator.credentials.get({
+  const passkey = (await navigator.credentials.get({
     publicKey: {
       challenge: challenge(),
       allowCredentials: [{ type: 'public-key', id, transports: ['internal'] }],
       userVerification: 'required',
     },
-  });
-  return 'owner';
+  })) as PublicKeyCredential;
+  return proofIn((passkey.response as AuthenticatorAssertionResponse).authenticatorData);
 }
 
 export function lockWorld(): LockWorld {
