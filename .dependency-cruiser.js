@@ -3,6 +3,8 @@ const CORE = '^packages/core/src/';
 const SERVER = '^apps/server/src/';
 const APP = '^apps/mobile/src/';
 
+const SAMPLES = `${CORE}testing/sample-`;
+
 const rule = (name, comment, from, to) => ({
   name,
   comment,
@@ -25,7 +27,13 @@ export default {
       'no-test-code',
       'The product imports no test code.',
       { path: [CORE, SERVER, APP] },
-      { path: TESTS, pathNot: 'node_modules' },
+      { path: TESTS, pathNot: ['node_modules', SAMPLES] },
+    ),
+    rule(
+      'samples-for-trying-out',
+      'Only the Try-out tools load the sample journal.',
+      { path: [CORE, SERVER, APP], pathNot: [`${APP}try-out/`] },
+      { path: SAMPLES },
     ),
     rule(
       'core-stands-alone',

@@ -19,7 +19,7 @@ const INPUTS = [
   'apps/mobile/{*,.env*}',
   'apps/mobile/{src,assets,public,modules,offline}/**',
 ];
-const NOT_INPUTS = ['**/*.test.*', '**/*.tsbuildinfo', '**/testing/**', 'apps/mobile/public/sqlite/**'];
+const NOT_INPUTS = ['**/*.test.*', '**/*.tsbuildinfo', 'apps/mobile/public/sqlite/**'];
 
 function folderForInputs(flavour: Flavour): string {
   const inlined = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
@@ -34,6 +34,13 @@ async function removeOldBuilds(): Promise<void> {
   for (const folder of newestFirst.slice(BUILDS_KEPT)) await rm(folder, { recursive: true });
 }
 
+export async function finishForBrowsers(folder: string, flavour: Flavour): Promise<void> {
+  await rm(join(folder, 'metadata.json'));
+  await addOfflineCopy(folder);
+  await compressFolder(folder);
+  await writeFile(join(folder, 'build.json'), JSON.stringify({ release: flavour === 'release' }));
+}
+
 async function buildAfresh(flavour: Flavour): Promise<string> {
   const folder = folderForInputs(flavour);
   if (existsSync(folder)) return folder;
@@ -41,10 +48,7 @@ async function buildAfresh(flavour: Flavour): Promise<string> {
   const draft = join(BUILDS, 'draft');
   await placeSqlite();
   await expoExport({ platform: 'web', flavour, outDir: draft });
-  await rm(join(draft, 'metadata.json'));
-  await addOfflineCopy(draft);
-  await compressFolder(draft);
-  await writeFile(join(draft, 'build.json'), JSON.stringify({ release: flavour === 'release' }));
+  await finishForBrowsers(draft, flavour);
 
   // A file saved meanwhile may or may not be in this build, so no later call may take it for current.
   const finished = folderForInputs(flavour) === folder ? folder : `${folder}-${Date.now()}`;

@@ -2,7 +2,12 @@
 <html lang="en">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <!-- Translating would send the journal to a server. -->
+    <meta name="google" content="notranslate" />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#f7f3eb" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0f1719" media="(prefers-color-scheme: dark)" />
@@ -32,8 +37,12 @@
         outline: 2px solid light-dark(#2c5a5e, #9ccbc4);
         outline-offset: 2px;
       }
-      /* Headings and questions take focus for screen readers, but are not controls. */
-      [tabindex='-1']:focus-visible {
+      /* A field's own border shows focus. Headings take it for screen readers, but are not controls. */
+      :is(
+        input:not([type='checkbox']),
+        textarea,
+        [tabindex='-1']:not([role='radio'], [role='tab'])
+      ):focus-visible {
         outline: none;
       }
     </style>
