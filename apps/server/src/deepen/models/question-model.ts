@@ -1,6 +1,9 @@
 import type { DeepenRequest } from '@journal/core/api/deepen.ts';
 import type { Asked } from '../asker.ts';
 
+/** Leaves the network two of the app's 15 seconds. */
+export const DEADLINE_MS = 13_000;
+
 export type Answer =
   /** Raw text, not yet through the reply guard. */
   { kind: 'wrote'; text: string } | { kind: 'care' } | Exclude<Asked, { kind: 'replied' }>;

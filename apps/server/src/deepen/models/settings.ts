@@ -13,6 +13,7 @@ export interface LocalSettings {
   cacheDir: string;
   hub: string;
   threads: number;
+  careLine: boolean;
 }
 
 export type HostedSettings = {
@@ -54,10 +55,11 @@ const Address = v.pipe(
   ),
 );
 const THREADS = 'must be a whole number from 1 to 256';
+const MODEL_CARE = v.optional(v.picklist(['on', 'off'], 'must be on or off'), 'off');
 const hosted = {
   MODEL_NAME: v.string(),
   MODEL_REASONING: v.optional(v.picklist(REASONING, `must be one of ${REASONING.join(', ')}`), 'none'),
-  MODEL_CARE: v.optional(v.picklist(['on', 'off'], 'must be on or off'), 'off'),
+  MODEL_CARE,
   MODEL_PROCESSOR: v.optional(v.pipe(v.string(), v.maxLength(200, 'must be at most 200 characters'))),
   MODEL_KEEPS: v.optional(v.string()),
 };
@@ -70,6 +72,7 @@ const Environment = v.variant(
     v.object({
       MODEL: v.literal('local'),
       MODEL_FILE: v.optional(v.string()),
+      MODEL_CARE,
       MODEL_CACHE_DIR: v.optional(v.string()),
       HF_ENDPOINT: v.optional(Address, 'https://huggingface.co'),
       MODEL_THREADS: v.optional(
@@ -122,6 +125,7 @@ export function readModelSettings(
       cacheDir: read.MODEL_CACHE_DIR ?? join(userCacheDir(given), 'guided-reflection-journal'),
       hub: read.HF_ENDPOINT,
       threads: read.MODEL_THREADS ?? defaultThreads(),
+      careLine: read.MODEL_CARE === 'on',
     };
     return { settings: { ...local, tryOut, processor: OWN_SERVER } };
   }

@@ -1,0 +1,22 @@
+import type { DeepenRequest } from '@journal/core/api/deepen.ts';
+import { guardReply } from '@journal/core/questions/guard.ts';
+import { particularWords, wordsOf } from './vocabulary.ts';
+
+const BROKEN_OFF = /\b(?:an?|the|and|your|if|when|as)"?\?$/;
+
+/**
+ * Unusable is what the guard rejects, and the ways in which a small model loses its thread: going in
+ * circles, breaking off, asking again. General is sound, but takes up nothing that the writer said.
+ */
+export function meritOf(
+  question: string,
+  { reflection, turns }: DeepenRequest,
+): 'unusable' | 'general' | 'particular' {
+  const words = wordsOf(question.toLowerCase());
+  const runs = words.slice(2).map((_, index) => words.slice(index, index + 3).join(' '));
+  const lost = new Set(runs).size < runs.length || BROKEN_OFF.test(question);
+  const repeats = turns.some((turn) => turn.question === question);
+  if (lost || repeats || guardReply(question, reflection) === null) return 'unusable';
+  const own = new Set(particularWords(reflection));
+  return own.size === 0 || words.some((word) => own.has(word)) ? 'particular' : 'general';
+}
