@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCore, useStore } from '../../core-context';
@@ -26,6 +27,8 @@ export function LockScreen(): ReactElement {
         </>
       }
     >
+      {/* The Timer behind may have made it light. */}
+      <StatusBar style="auto" />
       <View style={styles.mark}>
         <Rings size={200} style={styles.rings} />
         <Icon name="lock" color={accent} />

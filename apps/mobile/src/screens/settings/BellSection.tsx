@@ -30,9 +30,7 @@ export function BellSection(): ReactElement {
     <Section title="Bell">
       <SwitchRow
         label="Chime"
-        detail={
-          chime ? 'A muted phone vibrates and makes no sound.' : 'No bell sounds. A phone still vibrates.'
-        }
+        detail={chime ? 'A muted phone only vibrates.' : 'No bell sounds. A phone still vibrates.'}
         value={chime}
         onChange={(on) => change({ chime: on })}
       />
