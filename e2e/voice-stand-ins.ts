@@ -84,7 +84,7 @@ function install({ model = 'available', localVoice = true }: Options) {
         voice: utterance.voice?.voiceURI,
         microphoneWasOpen: state.open,
       });
-      setTimeout(() => utterance.onend?.(), 300);
+      queueMicrotask(() => utterance.onend?.());
     },
   });
   Object.assign(window, {

@@ -3,6 +3,7 @@ import { begin, button, field, reachReflect } from './steps.ts';
 import { standInForSpeech } from './voice-stand-ins.ts';
 
 const START = 'Start the microphone';
+const OFFER = 'Download your language to dictate';
 
 test('acceptance 9: microphone denied', async ({ page }) => {
   const speech = await standInForSpeech(page, { microphone: 'denied' });
@@ -75,7 +76,7 @@ test('the last words of a long dictation stay in view', async ({ page }) => {
 test('the language is offered ahead of the first reflection', async ({ page }) => {
   const speech = await standInForSpeech(page, { model: 'downloadable' });
   await begin(page);
-  await button(page, 'Download').click();
+  await button(page, OFFER).click();
   await expect(page.getByText(/your language/i)).toHaveCount(0);
   await reachReflect(page);
   await button(page, START).click();
@@ -86,7 +87,7 @@ test('an offer put off is made again at the microphone', async ({ page }) => {
   const speech = await standInForSpeech(page, { model: 'downloadable' });
   await begin(page);
   await button(page, 'Not now').click();
-  await expect(button(page, 'Download')).toHaveCount(0);
+  await expect(button(page, OFFER)).toHaveCount(0);
   await reachReflect(page);
   await button(page, START).click();
   await expect(button(page, 'Download')).toBeVisible();

@@ -18,7 +18,7 @@ import { VoiceHalo } from './VoiceHalo';
 
 const { dark } = PALETTES;
 const POOL = 150;
-const SHOWN_CHARACTERS = 110;
+const SHOWN_CHARACTERS = 80;
 
 const STATUS: Partial<Record<Step['name'], string>> = {
   bell: 'The bell is fading',
@@ -122,9 +122,9 @@ function LastWords(): ReactElement {
 const styles = StyleSheet.create({
   anywhere: { flex: 1 },
   content: { flexGrow: 1, gap: space.m },
-  question: { alignItems: 'center', gap: space.s, marginTop: space.m },
+  question: { alignItems: 'center', gap: space.s },
   middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
-  pool: { width: POOL, height: POOL, borderRadius: POOL / 2, alignItems: 'center', marginBottom: space.l },
+  pool: { width: POOL, height: POOL, borderRadius: POOL / 2, alignItems: 'center', marginBottom: space.m },
   centre: {
     width: 96,
     height: 96,
@@ -135,5 +135,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   lit: { backgroundColor: dark.accent, borderColor: dark.accent },
-  words: { minHeight: 100 },
+  words: { minHeight: 75 },
 });

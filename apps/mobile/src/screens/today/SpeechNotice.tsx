@@ -1,11 +1,14 @@
 import type { HandsFreeObstacle } from '@journal/core/voice/hands-free.ts';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { AppState } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { useCore, useStore } from '../../core-context';
 import { attempt } from '../../parts/attempt';
 import { VoiceNotice } from '../../parts/VoiceNotice';
 import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Tap } from '../../ui/Tap';
+import { space } from '../../ui/theme';
 
 /** Whatever would keep the person from speaking is said here, before the sitting. */
 export function SpeechNotice(): ReactElement | null {
@@ -25,14 +28,31 @@ function useOnView(look: () => void): void {
   );
 }
 
-function DownloadOffer(): ReactElement {
+function DownloadOffer(): ReactElement | null {
   const { voice, settings } = useCore();
+  const download = useStore(voice.model, (status) => status?.kind === 'downloadable' && status.download);
   useOnView(voice.model.check);
+  if (!download) return null;
   const dismiss = (): void => attempt(settings.update({ speechOfferDismissed: true }));
+  if (download !== 'offered') {
+    return (
+      <VoiceNotice alert problem="needs-download">
+        <Button kind="quiet" tone="soft" label="Close" onPress={dismiss} />
+      </VoiceNotice>
+    );
+  }
   return (
-    <VoiceNotice problem="needs-download">
-      <Button kind="quiet" tone="soft" label="Not now" onPress={dismiss} />
-    </VoiceNotice>
+    <View style={styles.offer}>
+      <Button
+        kind="link"
+        label="Download your language to dictate"
+        onPress={voice.model.download}
+        style={styles.link}
+      />
+      <Tap aria-label="Not now" onPress={dismiss} style={styles.dismiss}>
+        <Icon name="close" size={16} />
+      </Tap>
+    </View>
   );
 }
 
@@ -51,3 +71,9 @@ function HandsFreeWarning(): ReactElement | null {
     </VoiceNotice>
   );
 }
+
+const styles = StyleSheet.create({
+  offer: { flexDirection: 'row', alignItems: 'center', marginVertical: -space.m },
+  link: { flex: 1 },
+  dismiss: { alignItems: 'center' },
+});
