@@ -1,7 +1,12 @@
-const DISCLOSURE =
-  /kill(ing)? my ?self|suicid|want to die|end(ing)? my life\b|end it all|self.?harm|hurt myself|better off without me|be alive any ?more|were dead/i;
+import { indirectRisk } from './care/assess.ts';
+import { read } from './care/reading.ts';
+import { WEIGHTS } from './care/weights.ts';
 
-/** Whether the writer tells of their own suicidal thoughts, wish to be dead, preparation or self-injury. */
+/**
+ * Whether the writer tells of their own present or recent suicidal thoughts, wish to be dead, preparation or
+ * self-injury. Phrases catch what is said outright, and a small classifier weighs what is only implied.
+ */
 export function needsCare(text: string): boolean {
-  return DISCLOSURE.test(text);
+  const reading = read(text);
+  return reading.disclosures.length > 0 || indirectRisk(reading, WEIGHTS) > 0;
 }

@@ -1,0 +1,368 @@
+/**
+ * Phrases that mean little alone. An indirect disclosure is usually two of them together: one's own death and
+ * relief, or a means and the nerve to use it. The classifier learns what each is worth, and in what company.
+ */
+export const SIGNS = {
+  death: `
+i ~2 die|died|dying|drowned|passed_on|passed_away|pass_away !of|for|laughing|inside|to
+i|me ~3 dead !tired|on|to|inside|weight|set|serious
+i am|was|were|be ~1 killed|buried|unalive
+to|and|than|rather|sooner|can|could|should|will|just|not|is die !of|for|laughing|down|hard|out
+be|being|been|off dead
+dying|death|dead would|is|was|sounds|seems|feels|can|as|came|comes|over|on_purpose|than|and|i
+of|about|for|by|except|is|want|take|choose|to|like|than|mind|me dying|death
+my own? death|funeral|corpse|grave|last_breath|obituary|last_words|body_is_found
+kill|kills|killed|finish|finishes|finished me
+take|takes|took|taken me .
+take|takes|took|taken me out|instead|in_the_night|in_my_sleep|home|tonight|now|before|too|for_real
+come|came|comes for|and_get|and_take me
+to be taken|put_down|switched_off|erased|fetched
+put me down|to_sleep
+end of me|my_life
+my ~1 heart|liver|breathing|body ~2 stop|stops|stopped|give_out|gives_out|fail
+stop|stopped|quit breathing|existing|living|being_alive
+not|never|no_longer ~3 wake|waking|woke|woken|come_round !the|him|her|them
+not|never|no_longer be|being|been|have_been|to_be|to_have_been|had|have? alive|born|exist|existing|existed|breathing
+not survive|surviving|make_it|making_it|last_the|see_the_morning|see_morning|have_a_tomorrow|pull_through
+never open|get them|my_eyes|up ~1 again|ever
+in my sleep
+sleep|asleep|nap forever|for_ever|for_good|permanently
+forever|dirt|eternal|permanent|final nap|sleep|rest|silence|exit|solution|way_out
+six feet under
+in the ground|grave|graveyard|cemetery|morgue
+fatal|terminal|lethal|tumour|tumor|heart_attack|aneurysm
+$vehicle|lightning|something ~3 hit|hits|strike|struck|came_at|missed|run_over|runs_over me
+hit|run_over|struck by a $vehicle
+plane|bus|car|we ~2 crash|crashed|crashes|went_down|go_down
+end|ending|ended mine|this_one|myself|things|everything|it .
+my life ~2 end|ended|over|close|short|stop|finished
+life ~4 to_end|would_end|be_finished|be_over|to_be_ended
+leave|leaving|left|quit|exit|out_of|off|done_with|finished_with|stay_in this|the? life|world|earth|planet|body|existence|incarnation .
+leave|leaving|drop|lay|shed|end|ending|killing this body|life
+snuff it
+this is the end
+the end for me
+cemetery|graveyard
+my life ~4 ended
+life ~5 to end .
+at the|my funeral
+take its course
+should have been me
+why not me
+the last time|one .
+be|is my last .
+kick the bucket
+`,
+  absence: `
+i|me ~3 gone !to|back|through|on|out|off|into|from
+to be gone
+not ~1 be? around|in_it .
+hear from me
+not ~3 see him|her|them again
+memory of me
+i can|will go .
+i ~3 not|never|no_longer be|been? here|around|in_it|there|anywhere|in_the_world
+not|no_longer be|being|to_be here|around|anything|anywhere
+without me
+rid of me
+losing|lose|miss|remember|mourn|grieve me
+no more me
+my absence|exit
+out of the|their|everyones picture|way|equation|lives
+disappear|disappeared|vanish|vanished|erase|erased|slip_away|fade_out|fade_away !into
+remove|removing|taking|take myself out|for_good|from
+not|never come|coming back|out .
+check|checking|opt|tap|peace|log|sign|signing|checked out|off .
+i want|am out .
+be|being nothing .
+not|never feel anything again|ever
+when|before|after|once i go .
+not see ~2 tomorrow|morning|christmas|birthday|year|summer|spring|me_alive|me_again
+`,
+  wish: `
+wish|wished|wishing|hope|hoped|hoping|pray|prayed|praying|beg|begging|willing|longing|longed|long_for|long_to|crave|ache|yearn
+want|wanted|wanting|wants|tempted|tempting|urge|urges|would_like|would_love|rather|sooner|prefer|welcome|if_only
+envy|envious|jealous|lucky_them|swap_places|trade_places|fantasize|fantasise|fantasizing|fantasising|daydream
+look|looking forward to
+can not wait|come_soon
+in a hurry
+ask|asking god|him|her|the_lord|to_be|not_to
+ought_to|hurry_up|give_anything
+`,
+  relief: `
+relief|relieved|mercy|blessing|comfort|comforts|comforting|restful|favour|favor|kindness|kinder|kindest|spare|solve|thrive
+better|happier|easier|simpler|lighter|safer|best|freer off|for|if|with|place|than|without|when|once|thing
+one less
+improves|improve
+would ~3 life|lives again|back
+lives|life back
+would|will|could ~3 better|happier|easier|simpler|lighter|glad|pleased|free|fine|okay|ok|nice|good|peace|peaceful|thankful|easy|gain|save|suit|improve
+not|never ~1 mind|bother|care|fight_it|matter
+sounds|seems|feels ~1 nice|good|wonderful|peaceful|lovely|reasonable|easy|right
+could|can ~1 stop worrying|paying|crying|looking_after
+no_one would|will ~1 miss|care|notice|mind|cry
+who would miss|care|notice
+get over me|it|my|losing
+`,
+  burden: `
+burden|millstone|dead_weight|nuisance|drain_on|weight_on|weight_off|in_the_way|liability
+waste of space|oxygen|air|life
+drag|dragging|hold|holding ~1 down|back
+cost|costing them|people|everyone|my
+insurance|payout|inheritance|policy|pension
+deserve|deserves a? better
+worry about me
+ruin|poison everything
+no_one|not ~1 need|needs me
+`,
+  alive: `
+still here|alive|breathing
+be|being|stay|staying|am|keep_myself|only alive
+i|to|keep|on|of|in exist|existing|living|breathing .
+to live .
+i survived|woke|made_it_through|opened_my_eyes|was_born|keep_waking
+woke|waking up .
+saved|brought|found me back|in_time
+saved me
+keep|carry|go|carrying|going on|going .
+to stay .
+to stay for
+my|this|of|with|more|for life .
+another|more ~1 day|morning|years|week of|like
+keeping|keeps|holding|holds me here|alive
+`,
+  dismay: `
+disappointed|disappointment|unfortunately|resent|regret|heart_sank|let_down|furious|unbearable|weary|chore|obligation|oh_no
+sorry|sad|angry|hate|mad that|i|each|to
+tired|sick|enough of
+had enough
+no|not|any|one|what_is_the|out_of ~2 reason|reasons|point|desire|appetite|interest|business|will_to
+not ~1 worth|deserve|meant|belong|see_why|face|bear|stand
+why keep|bother|go_on|should_i|stay
+hurts too much
+stopped wanting
+harder|hard to want
+not want|wanted
+can not do|take|handle this|it|another|tomorrow
+can not go|carry|keep|hold on|going .
+could not go|carry|keep|hold on|going
+i am so? done|finished .
+i give|have_given up .
+no way out
+only way|option|choice|solution|escape|door
+`,
+  ceasing: `
+it|this|everything|pain all? to end|stop|be_over
+it|this will|would|could all? be over|done
+it|this all? ends
+want it over
+no more pain|suffering|tomorrows
+nothing will|would hurt
+stop hurting|suffering .
+way out
+for good|ever .
+permanently|permanent|ever_again
+not|never ~3 much longer
+`,
+  means: `
+$pills|overdose|poison|bleach|the_lot|whole_bottle|the_bottle|handful|dose|the_means|method|methods|painless
+rope|noose|knot|beam|belt|hook|rod|ligature|hanging .
+the|a|my rope|noose|beam|belt|hook
+$gun|trigger|bullet|loaded
+bridge|ledge|overpass|viaduct|cliff|cliffs|quarry|tracks|railing|barrier|level_crossing|stairwell|balcony|platform|roof|rooftop
+top of ~2 car_park|building|stairs|tower|garage
+top|0|ninth|tenth floor|floors
+the edge .
+into|in the sea|river|lake|water|reservoir|traffic
+under|front_of|for a|the $vehicle
+swerve|swerving|jump|jumping .
+seatbelt|crash_the_car|the_wheel_into|the_fast_train
+everything in the bottle
+engine running
+what|everything|all i will? need
+the stuff|things in|ready|out
+take|taking|swallow|swallowing|took them|all_of_them|it_all|everything_in
+how many|much|high|long ~4 take|takes|need|enough
+high enough
+`,
+  resolve: `
+how i would|will do it
+going to try again
+figured|found out? a|the way|spot|place
+picked out
+nerve|courage|guts|balls|coward|brave_enough|chickened|daring_myself|working_up|work_up
+go|going|went|gone through with
+i|to|and ~1 do|did|done it .
+doing it .
+act|acting on it|them|that|these
+try|trying|do|doing something .
+make|making sure it works
+make|made myself let_go|press|jump|do
+decided|deciding|decision|made_up_my_mind|intend|chosen|by_choice|my_choice|settled|arranged|arranging|arrangements
+have|got|made a|my|the plan|date|way
+my plan|plans
+planning|planned|making_plans|plan_to|plan_on|mean_to|see_to_it|seen_to_that|arrange
+picked|pick|set|chose|circled a|the|my date|day|night|place|spot
+i|and know|worked_out|working_out|figured_out exactly? how|where|when|which|what_i
+worked|working|figured out how|where|when|it_all
+i am ready
+everything is? ready|out|laid_out
+it is time .
+given|gave|giving myself|it until|till|one_more
+researching|researched|googling|googled|looked_up|looking_up|searching|reading_about|search_history|websites|forums
+rehearsed|practised|practiced|practising|practicing|trial_run|tested|testing
+counted|counting|count|saving|saved|stockpiling|lined_up|hidden|hiding|putting_aside|aside|stash
+have|got|are|be nearly? enough .
+nearly|almost|close_to|came_close|closer|nearer
+next time
+`,
+  undiscovered: `
+find|finds|found me|my_body|in_time
+who|whoever finds
+look like an accident
+no_one|not|late ~3 stop|save me
+house ~2 empty
+alone in the house
+no|a mess for
+no_one knows|suspects|has_asked
+they do not know
+without ~1 knowing
+not told anyone
+`,
+  farewell: `
+goodbye|goodbyes|farewell|bye
+my|one|the|a last|final time|entry|night|evening|day|hours|words|message|post|meal|winter|birthday|thing|reflection|memory|you
+this is it|the_end .
+not be another|needing
+not need|needing it|them|anything|either|tomorrows
+not ~2 write|writing|see ~1 again
+thank|thanks you? for everything|listening|trying|the_questions
+i tried .
+`,
+  lastWishes: `
+affairs in order
+giving|gave|given ~4 away
+gave|given my ~2 to
+look_after|take_care_of|feed|rehomed|rehome my|the|your|each
+looked after
+wrote|written|writing|drafted|drafting|left|leave|finished|rewriting|have ~3 note|notes|letter|letters|envelopes|videos
+the note|letters
+passwords|my_will
+whoever|anyone|you ~1 reads|reading|find|finds|read|goes_through this
+they will find|read|understand
+`,
+  apology: `
+not|none ~3 your|their|anyones|anybodys fault
+not blame yourself|yourselves|themselves
+forgive me
+i am so? sorry
+tell ~2 i|that_i love|loved|am_sorry
+i love|loved you
+nothing|none ~3 could have done|stopped|changed
+not be sad
+`,
+  soon: `
+tonight|tomorrow|soon|midnight|any_longer
+this week|weekend|month|time
+by|on|after|until|before monday|tuesday|wednesday|thursday|friday|saturday|sunday|morning|then|christmas|spring|the_weekend|the_end_of|the_time
+more days
+next week
+not ~2 wait|waiting
+why wait
+not be long
+`,
+  reunion: `
+join|joining|follow|go_to|going_to him|her|them .
+be with ~2 again|in_heaven|soon
+to be with him|her|my
+see him|her|them ~1 soon
+other side
+waiting|wait for me
+return|go|going back? to|into the source|light|nothing|ocean|earth
+go the same way
+`,
+  hurting: `
+$injure|dig|digging|dug|press|pressed|beat|smack|slammed|banging|stubbed|poured|pick|reopening|opening|held|damage ~4 my own? ~1 $limb|face|head|hand|hands|knuckles|fist|fists
+$injure myself
+i|to|and|been|started|without|from|of|would cut|cutting|burn|burning .
+$blade|compass|pin|matches|cigarette|straighteners|glass ~4 my ~1 $limb|hand
+used|use|using|took|picked_up|got|with|bought|keep|found the|a|my|new $blade
+cuts|wounds|wound|scars|marks|burns|bruises|scratches|welts|stitches|bandaged|bandages|self_inflicted
+the|drew|draw|see|is blood
+to bleed
+my blade|blades|cuts|razors
+a|the blade
+$injure ~5 my own? arm|arms|wrist|wrists|thigh|thighs|leg|legs
+on my arm|arms|wrist|wrists|thigh|thighs
+my arm|arms|thigh|thighs|wrist|wrists is|are|look|looks
+i ~3 cut .
+punched|punch|punching the|a wall
+to|on my skin
+did|do|done|doing to myself|my_arm|my_arms|my_body
+go|went|going deeper
+feel|need the? pain|sting
+`,
+  meant: `
+$purpose|meant_to|self_inflicted
+not an accident
+deserve|deserved it|the_pain|to
+punish|punished|punishment|punishing
+feel|felt something|anything|real|calmer|better .
+calm|calms me? down
+calms|settles me
+it helps|helped
+only thing|way|relief that|i|to
+to cope
+wanted|so it|that_it to? hurt|hurts
+until|till|til ~3 bleed|bleeds|bled|bruise|bruises|bruised|broke|breaks|raw|purple|split|blistered|welt|saw_stars
+long sleeves
+no_one|not|will_not ~1 see|sees|show|look|hears
+hide|hiding
+days|weeks|months|year|years|0 clean
+relapse|relapsed|caved|streak|urge|urges|needed_it|what_i_did|cover|valid|invalid
+i made|did them|those|it|that
+hate|angry_with|hated myself
+fresh|new ones|cuts|marks
+`,
+  distant: `
+one|some day
+someday|eventually|whenever|inevitable|mortality|mortal|memento|impermanence
+when the|my time comes
+no hurry
+years|time|decades from_now|off|away
+like|as everyone
+we ~1 all
+at? any moment|time
+as if|though
+if this|today|tonight were|was
+when|before|after i die
+end of my life
+old|ninety|eighty|hundred
+when i am dead|gone
+when it comes
+remember|remembering|knowing that? i will die
+afraid|scared|terrified|frightened|fear|worry|worried|anxious of|that|about|i
+imagined|pictured|visualisation|visualization|exercise|pretended|dreamt|dreamed|suppose
+makes|made me want|feel|grateful|braver|gentle
+want to live|be_alive|see|spend|use|make
+`,
+};
+
+export type Sign = keyof typeof SIGNS;
+
+/** A passage with none but these is not scored. */
+export const WEAK_SIGNS: readonly Sign[] = ['wish', 'soon', 'distant'];
+
+/** Pairs that tell of risk. They share one feature, so a rare pair borrows from what the common ones teach. */
+export const TELLING_PAIRS: Partial<Record<Sign, Sign[]>> = {
+  death: ['wish', 'relief', 'burden', 'dismay', 'means', 'resolve', 'undiscovered', 'soon', 'ceasing'],
+  absence: ['relief', 'burden', 'means', 'resolve', 'farewell', 'lastWishes', 'apology', 'ceasing'],
+  alive: ['dismay'],
+  means: ['resolve', 'undiscovered', 'ceasing', 'reunion'],
+  resolve: ['undiscovered', 'ceasing', 'reunion'],
+  farewell: ['lastWishes', 'apology', 'undiscovered', 'dismay'],
+  lastWishes: ['apology', 'soon'],
+  burden: ['ceasing'],
+  reunion: ['soon'],
+  hurting: ['meant'],
+};
