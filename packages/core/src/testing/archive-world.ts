@@ -15,7 +15,7 @@ export function pickedFile(content: Bytes | string): PickedFile {
   return { size: bytes.length, read: async () => bytes };
 }
 
-export const testArchiveWorld: (shared: object) => TestArchiveWorld = () => {
+export function testArchiveWorld(): TestArchiveWorld {
   const world: TestArchiveWorld = {
     shared: [],
     chosen: null,
@@ -30,4 +30,4 @@ export const testArchiveWorld: (shared: object) => TestArchiveWorld = () => {
     keepStorage: () => void (world.storageRequests += 1),
   };
   return world;
-};
+}

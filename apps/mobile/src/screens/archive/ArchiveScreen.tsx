@@ -52,6 +52,8 @@ export function ArchiveScreen(): ReactElement {
     if (showsChosenDay) void list.current?.scrollToIndex({ index: 0, viewPosition: 0.9, animated: true });
   }, [showsChosenDay, place]);
 
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [searching]);
+
   const open = useCallback((id: string) => navigation.navigate('SessionDetail', { id }), [navigation]);
   const titledMonth = searching ? undefined : calendar?.month;
   const renderRow = useCallback(

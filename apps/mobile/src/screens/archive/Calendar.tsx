@@ -11,7 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { Sheet } from '../../ui/Sheet';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
-import { space, useColors } from '../../ui/theme';
+import { space, TARGET, useColors } from '../../ui/theme';
 import { CalendarDays } from './CalendarDays';
 import { monthTitle } from './month-title';
 
@@ -33,31 +33,32 @@ export const Calendar = memo(function Calendar({ calendar, place, onMove }: Cale
   const chosen = place?.dayIsChosen ? place.until : undefined;
   const show = (wanted: Month): void => onMove({ until: lastDayOf(wanted), dayIsChosen: false });
   const hasOtherMonths = previous !== null || next !== null;
-  const title = (
-    <Text variant="label" heading={hasOtherMonths ? undefined : 2}>
-      {monthTitle(month)}
-    </Text>
+  const sat = duration(secondsSat < 60 ? secondsSat : secondsSat - (secondsSat % 60));
+  const words = (
+    <>
+      <View style={styles.title}>
+        <Text variant="label">{monthTitle(month)}</Text>
+        {hasOtherMonths && <Icon name="down" size={14} />}
+      </View>
+      <Text variant="caption" tone="soft">
+        {sat}
+      </Text>
+    </>
   );
   return (
     <View>
       <View style={styles.top}>
-        <View style={styles.words}>
-          {hasOtherMonths ? (
-            <Tap
-              aria-label={`${monthTitle(month)}, choose a year`}
-              onPress={() => setChoosingYear(true)}
-              style={styles.title}
-            >
-              {title}
-              <Icon name="down" size={14} />
-            </Tap>
-          ) : (
-            title
-          )}
-          <Text variant="caption" tone="soft">
-            {duration(secondsSat < 60 ? secondsSat : secondsSat - (secondsSat % 60))}
-          </Text>
-        </View>
+        {hasOtherMonths ? (
+          <Tap
+            aria-label={`${monthTitle(month)}, ${sat} sat. Choose a year`}
+            onPress={() => setChoosingYear(true)}
+            style={styles.words}
+          >
+            {words}
+          </Tap>
+        ) : (
+          <View style={styles.words}>{words}</View>
+        )}
         {hasOtherMonths && (
           <View style={styles.steps}>
             <Step label="Earlier month" icon="back" to={previous} onPress={show} />
@@ -108,11 +109,12 @@ function YearSheet(props: { month: Month; onChoose(month: Month): void; onClose(
 }
 
 const styles = StyleSheet.create({
-  top: { minHeight: 44, flexDirection: 'row', alignItems: 'center' },
+  top: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center' },
   words: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.s,

@@ -4,6 +4,7 @@ import { CATEGORY_LABELS } from '@journal/core/prompts/categories.ts';
 import type { Day } from '@journal/core/time/days.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCore, useStore } from '../../core-context';
 import { categoryColor } from '../../parts/Category';
 import { count, dayAndMonth } from '../../parts/format';
 import { Tap } from '../../ui/Tap';
@@ -22,6 +23,11 @@ export function CalendarDays({ calendar, chosen, onChoose }: CalendarDaysProps):
   const colors = useColors();
   // On the narrowest phones the grid borrows from the margins, so that each day is still a thumb wide.
   const spare = useWindowDimensions().width - 2 * space.l - 7 * TARGET;
+  const today = useStore(useCore().today, ({ date }) => date);
+  // Weeks still to come would only push the list down.
+  const weeks = weeksOf(calendar.month).filter((week) =>
+    week.some((date) => date && (date <= today || calendar.days.some((sat) => sat.date >= date))),
+  );
 
   function cell(date: Day | null, column: number): ReactElement {
     const day = calendar.days.find((sat) => sat.date === date);
@@ -58,7 +64,7 @@ export function CalendarDays({ calendar, chosen, onChoose }: CalendarDaysProps):
           <Unmarked key={column} text={initial} height={space.l} />
         ))}
       </View>
-      {weeksOf(calendar.month).map((week, row) => (
+      {weeks.map((week, row) => (
         <View key={row} style={styles.week}>
           {week.map(cell)}
         </View>

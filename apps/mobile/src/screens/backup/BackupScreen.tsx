@@ -98,7 +98,7 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactElement
         {phrase && <Row label="Show recovery phrase" onPress={() => setSheet('phrase')} />}
         <Row
           label="Import a file"
-          detail="A backup or a JSON export. Where a session is in both places, the newer copy is kept."
+          detail="A backup or a JSON export. The newer copy of each session is kept."
           disabled={busy}
           onPress={importFile}
         />

@@ -55,8 +55,8 @@ export function EditReflection({ session, turn, onClose }: EditReflectionProps):
         <SwitchRow
           label={
             questions.length > 1
-              ? 'Also remove the questions that quoted it'
-              : 'Also remove the question that quoted it'
+              ? 'Remove the questions that quoted it'
+              : 'Remove the question that quoted it'
           }
           detail={questions.join('\n')}
           value={removing}

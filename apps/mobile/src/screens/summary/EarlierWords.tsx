@@ -5,8 +5,7 @@ import { useCore } from '../../core-context';
 import { fullDate } from '../../parts/format';
 import { Transcript } from '../../parts/Transcript';
 import { useArchiveQuery } from '../../parts/use-archive';
-import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
+import { Heading } from '../../ui/Heading';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
 import { space, useColors } from '../../ui/theme';
@@ -19,35 +18,39 @@ export function EarlierWords({ session }: { session: Session }): ReactElement | 
   const [reading, setReading] = useState(false);
   const [latest] = earlier;
   if (!latest || session.turns.length === 0) return null;
-  const when = latest.date === session.date ? 'earlier today' : `on ${fullDate(latest.date)}`;
+
+  if (reading) {
+    return (
+      <View style={[styles.card, styles.reading, { backgroundColor: colors.card, borderColor: colors.line }]}>
+        <Heading variant="serif" heading={2}>
+          What you said then
+        </Heading>
+        {earlier.map((then) => (
+          <View key={then.id} style={[styles.then, { borderColor: colors.line }]}>
+            <Text variant="caption" tone="soft">
+              {fullDate(then.date)}
+            </Text>
+            <Transcript session={then} />
+          </View>
+        ))}
+      </View>
+    );
+  }
   return (
-    <>
-      <Tap onPress={() => setReading(true)} style={[styles.offer, { backgroundColor: colors.tint }]}>
-        <Text variant="caption" tone="soft">
-          You sat with this prompt {when}
-        </Text>
-        <Text variant="label" tone="accent">
-          Read what you said then
-        </Text>
-      </Tap>
-      {reading && (
-        <Sheet title="What you said then" onClose={() => setReading(false)}>
-          {earlier.map((then) => (
-            <View key={then.id} style={[styles.then, { borderColor: colors.line }]}>
-              <Text variant="caption" tone="soft" heading={2}>
-                {fullDate(then.date)}
-              </Text>
-              <Transcript session={then} />
-            </View>
-          ))}
-          <Button kind="outline" label="Close" onPress={() => setReading(false)} />
-        </Sheet>
-      )}
-    </>
+    <Tap onPress={() => setReading(true)} style={[styles.card, { backgroundColor: colors.tint }]}>
+      <Text variant="caption" tone="soft">
+        You sat with this prompt{' '}
+        {latest.date === session.date ? 'earlier today' : `on ${fullDate(latest.date)}`}
+      </Text>
+      <Text variant="label" tone="accent">
+        Read what you said then
+      </Text>
+    </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  offer: { gap: 2, padding: space.m, borderRadius: space.m },
-  then: { gap: space.s, paddingTop: space.m, borderTopWidth: 1 },
+  card: { gap: 2, padding: space.m, borderRadius: space.m },
+  reading: { gap: 12, borderWidth: 1 },
+  then: { gap: space.s, paddingTop: 12, borderTopWidth: 1 },
 });

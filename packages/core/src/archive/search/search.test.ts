@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { sampleJournal, sampleSession } from '../../testing/sample-journal.ts';
 import { testCore } from '../../testing/test-core.ts';
 import type { Piece } from './excerpt.ts';
+import { wordsOf } from './words.ts';
 
 const DAY = '2027-01-05';
 const shown = (pieces: Piece[]) =>
@@ -85,6 +86,14 @@ test.each([
   ['§nature §koan', 'one'],
 ])('%s does not find %s', async (query, text) => {
   expect(await (await holding(text)).archive.search({ query })).toEqual([]);
+});
+
+test('an accent changes no letter’s form, whether or not that letter takes the short cut', () => {
+  const letters = Array.from({ length: 0xd800 }, (_, code) => String.fromCharCode(code)).filter((c) =>
+    /[\p{L}\p{M}]/u.test(c),
+  );
+  const formOf = (text: string) => wordsOf(text)[0]?.form;
+  expect(letters.filter((letter) => formOf(letter) !== formOf(`${letter}\u0301`))).toEqual([]);
 });
 
 test('words may fall in different turns, but a phrase may not', async () => {

@@ -23,8 +23,15 @@ const LETTER = `(?:[a-zA-Z0-9]|(?!${UNSPACED})[\\p{L}\\p{N}\\p{M}])`;
 // The bounds keep the work linear on text that is one endless word or pile of marks.
 const WORD = new RegExp(`(${UNSPACED}${ATTACHED}{0,8})|${LETTER}(?:${JOINER}?${LETTER}){0,99}`, 'gu');
 
-// Most words need no folding but of case: these are ASCII, kana, common Han and whole Hangul syllables.
-const PLAIN = /^[a-zA-Z0-9\u3041-\u3096\u30a1-\u30fa\u4e00-\u9fff\uac00-\ud7a3]+$/;
+// Most words need no folding but of case, and skipping the rest makes a page of excerpts several times faster.
+const PLAIN_RANGES = [
+  'a-zA-Z0-9А-ИК-ик-я',
+  '\\u0627\\u0628\\u062a-\\u063a\\u0641-\\u0648\\u064a', // Arabic
+  '\\u0902-\\u0928\\u092a-\\u0930\\u0932\\u0935-\\u0939\\u093e-\\u094d', // Devanagari
+  '\\u0e01-\\u0e32\\u0e34-\\u0e37\\u0e40-\\u0e4c', // Thai
+  '\\u3041-\\u3096\\u30a1-\\u30fa\\u4e00-\\u9fff\\uac00-\\ud7a3', // Kana, Han, Hangul
+];
+const PLAIN = new RegExp(`^[${PLAIN_RANGES.join('')}]+$`);
 const APOSTROPHES = new RegExp(APOSTROPHE, 'g');
 // Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel points, the Devanagari nukta, variation selectors.
 // Indic vowel signs, Thai tones and Japanese voicing marks make a different word, and stay.
@@ -72,12 +79,14 @@ export function wordsOf(text: string): Word[] {
 }
 
 function read(written: string, start: number): Word {
-  const end = start + written.length;
-  if (PLAIN.test(written)) {
-    const form = written.toLowerCase();
-    return { form, stem: form, start, end };
-  }
-  const folded = written
+  const folded = PLAIN.test(written) ? written.toLowerCase() : fold(written);
+  const form = withoutApostrophes(folded);
+  const stem = ARTICLE.test(folded) ? withoutApostrophes(folded.replace(ARTICLE, '')) : '';
+  return { form, stem: stem || form, start, end: start + written.length };
+}
+
+function fold(written: string): string {
+  return written
     .replace(APOSTROPHES, "'")
     .normalize('NFKD')
     .toLowerCase()
@@ -85,6 +94,8 @@ function read(written: string, start: number): Word {
     .normalize('NFC')
     .replace(NOT_OF_A_WORD, '')
     .replace(VARIANT_LETTERS, (letter) => SAME_LETTER[letter] ?? letter);
-  const form = folded.replaceAll("'", '');
-  return { form, stem: folded.replace(ARTICLE, '').replaceAll("'", '') || form, start, end };
+}
+
+function withoutApostrophes(folded: string): string {
+  return folded.includes("'") ? folded.replaceAll("'", '') : folded;
 }

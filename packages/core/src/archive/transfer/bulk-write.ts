@@ -1,3 +1,4 @@
+import { sessionValues, turnValues } from '../../session/records.ts';
 import type { Sql, SqlValue } from '../../storage/database.ts';
 import type { KeyedSession } from '../entries.ts';
 import { indexText, rewritingIndex } from '../search-index.ts';
@@ -53,35 +54,4 @@ async function insert(tx: Sql, into: string, rows: SqlValue[][]): Promise<void> 
 function batches<Item>(items: Item[], size: number): Item[][] {
   const count = Math.ceil(items.length / size);
   return Array.from({ length: count }, (_, index) => items.slice(index * size, (index + 1) * size));
-}
-
-function sessionValues(key: number, s: KeyedSession['session']): SqlValue[] {
-  return [
-    key,
-    s.id,
-    s.date,
-    s.startedAt,
-    s.promptId,
-    s.promptText,
-    s.category,
-    s.plannedSeconds,
-    s.elapsedSeconds,
-    s.status,
-    s.updatedAt,
-  ];
-}
-
-function turnValues(sessionId: string, t: KeyedSession['session']['turns'][number]): SqlValue[] {
-  return [
-    sessionId,
-    t.index,
-    t.id,
-    t.reflectionText,
-    t.inputMode,
-    t.aiQuestion,
-    t.askedBy,
-    t.aiStatus,
-    t.reason,
-    t.createdAt,
-  ];
 }

@@ -28,7 +28,8 @@ const Instant = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check((text) => isRealDay(text.slice(0, 10)) && !Number.isNaN(Date.parse(text))),
-  v.rawTransform(({ dataset }) => new Date(dataset.value).toISOString()),
+  v.transform((text) => new Date(text).toISOString()),
+  v.check((text) => isRealDay(text.slice(0, 10))),
 );
 
 export const TurnRecord = v.object({

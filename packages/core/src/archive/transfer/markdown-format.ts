@@ -6,7 +6,7 @@ import type { DocumentWriter } from './json-format.ts';
 const ASKED_BY: Record<AskedBy, string> = {
   ai: 'Asked by AI',
   app: 'Asked by the app',
-  'stand-in': 'Asked by the server, not AI',
+  'stand-in': 'Not from AI',
 };
 
 export function markdownWriter(name: string): DocumentWriter {
