@@ -14,5 +14,6 @@ export function describeFailure(error: unknown): string {
   const codes = [code, status, httpStatusCode, responseCode, errcode].filter(
     (value) => typeof value === 'number' || (typeof value === 'string' && /^[A-Z0-9_]{3,40}$/.test(value)),
   );
-  return [error.constructor.name, ...new Set(codes)].join(' ');
+  const kind = error instanceof DOMException ? error.name : error.constructor.name;
+  return [kind, ...new Set(codes)].join(' ');
 }

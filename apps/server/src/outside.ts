@@ -22,14 +22,6 @@ export async function reachOutside(settings: Settings, say: Say): Promise<Outsid
   if (mail === 'local-inbox')
     return { appleId, ...(await import('./try-out/stand-ins.ts')).standIns(settings, say) };
 
-  const services = {
-    'Sign in with Apple': appleSignIn,
-    'App Store purchases': appStore,
-    'Play purchases': playStore,
-  };
-  const off = Object.entries(services).flatMap(([name, setUp]) => (setUp ? [] : name));
-  if (off.length > 0) say(`Not set up, so switched off: ${off.join(', ')}.`);
-
   const productIds = settings.products.honoured;
   const pushUrl = `${settings.publicUrl}/entitlements/notifications/google`;
   return {

@@ -36,7 +36,8 @@ export async function listen(host: string, port: number): Promise<Listener> {
     (request, response) => handle(request, response.setHeaders(HEADERS)),
   );
   try {
-    await once(server.listen(port, host), 'listening');
+    // The default address is shown by name, because a browser makes no passkey for a numeric one.
+    await once(server.listen(port, host === 'localhost' ? '127.0.0.1' : host), 'listening');
   } catch (error) {
     throw new CannotStart(
       (error as NodeJS.ErrnoException).code === 'EADDRINUSE'

@@ -86,7 +86,7 @@ function emailForm(problem?: string, typed = ''): Html {
       ${note(problem)}
       <button class="button">Send me a code</button>
     </form>
-    <p class="soft">If you sign in with Apple, use Delete account in the app's Settings.</p>
+    <p class="soft">If you sign in with Apple, use Delete account in the app’s Settings.</p>
   `;
 }
 

@@ -16,7 +16,7 @@ export function privacy(operator: Settings['operator'], processor: Processor): H
 
     <h2>What leaves your device</h2>
     <p>
-      If you agree to questions from AI, each Send carries the day's prompt, your new reflection, and up to
+      If you agree to questions from AI, each Send carries the day’s prompt, your new reflection, and up to
       ${HISTORY_TURNS} earlier reflections and questions from the same session. They are read by
       <strong>${processor.name}</strong>. ${processor.keeps}
     </p>
@@ -27,34 +27,34 @@ export function privacy(operator: Settings['operator'], processor: Processor): H
     <p>Speech is turned into text on your device. No audio is stored or sent.</p>
 
     <h2>What our server keeps</h2>
-    <p>A fingerprint here is a keyed hash: it lets the server recognise something again, but not read it.</p>
+    <p>A keyed hash, below, lets the server recognise something again, but not read it.</p>
     <dl>
       <dt>Your account, if you sign in</dt>
       <dd>
-        A random id, how you signed in, and a fingerprint of your email address or of Apple's id for you. With
+        A random id, how you signed in, and a keyed hash of your email address or of Apple’s id for you. With
         Apple, also an encrypted token, used only to disconnect the app when you delete the account. Kept
         until you do.
       </dd>
       <dt>Each sign-in</dt>
       <dd>
-        A fingerprint of its token, and when it was last used, to within a day. Kept until you sign out, or
-        for a year unused.
+        A keyed hash of its token, and when it was last used, to within a day. Kept until you sign out, or for
+        a year unused.
       </dd>
       <dt>A sign-in or deletion under way</dt>
       <dd>
-        Fingerprints of your address, the code and the link, or of a one-time number for Apple. Kept until
+        Keyed hashes of your address, the code and the link, or of a one-time number for Apple. Kept until
         used, for ${SIGN_IN_MINUTES} minutes at most.
       </dd>
       <dt>Your subscription, if you buy one</dt>
       <dd>
-        The store, the plan, its state and dates, the store's reference to it (encrypted), and the random id
+        The store, the plan, its state and dates, the store’s reference to it (encrypted), and the random id
         that owns it. Kept until you delete your account, or ${ENDED_SUBSCRIPTION_DAYS} days after it ends.
-        The ids of the store's notices are kept for a week. We never see your name or payment details.
+        The ids of the store’s notices are kept for a week. We never see your name or payment details.
       </dd>
       <dt>Counts that prevent abuse</dt>
       <dd>
         How many questions a random id asked today, kept until midnight UTC. How many requests came from a
-        fingerprint of a network or email address, kept until the hour ends.
+        keyed hash of a network or email address, kept until the hour ends.
       </dd>
       <dt>Questions you report</dt>
       <dd>
@@ -62,7 +62,7 @@ export function privacy(operator: Settings['operator'], processor: Processor): H
       </dd>
     </dl>
     <p>
-      What has expired is deleted within ten minutes. The server's log holds kinds of error, and nothing that
+      What has expired is deleted within ten minutes. The server’s log holds kinds of error, and nothing that
       you sent.
     </p>
 
@@ -75,7 +75,7 @@ export function privacy(operator: Settings['operator'], processor: Processor): H
 
     <h2>Deleting</h2>
     <p>
-      In the app's Settings, Delete all data erases the journal from your device, and Delete account removes
+      In the app’s Settings, Delete all data erases the journal from your device, and Delete account removes
       your account from our server. An email account can also be <a href="/delete-account">deleted here</a>.
       We cannot read or recover your journal, because we never had it.
     </p>

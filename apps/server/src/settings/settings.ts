@@ -45,7 +45,7 @@ export function readSettings(given: Env): { settings: Settings } | { problems: s
 
   const settings = {
     tryOut,
-    host: env.optional('HOST', read.text) ?? '127.0.0.1',
+    host: env.optional('HOST', read.text) ?? 'localhost',
     port: env.optional('PORT', read.wholeNumber(0, 65_535)) ?? 4747,
     ...readDatabasePlace(env),
     webDir: web?.dir,
