@@ -25,7 +25,7 @@ const EXAMPLES: readonly Example[] = [
     "My father's handwriting. The birthday card came and the letters have gone shaky. I put it in a drawer quite fast.",
     'What did you notice in yourself just before you put the card in the drawer?',
   ],
-  ['What warmed you today?', 'Soup.', 'What was it about that soup that reached you today?'],
+  ['What warmed you today?', 'Soup.', 'What stays with you about the warmth of that soup?'],
   [
     'What do you carry that is not yours?',
     "Everyone's moods. I walk into the office scanning faces, like a smoke alarm that never gets switched off.",

@@ -6,7 +6,10 @@ export const DEADLINE_MS = 13_000;
 
 export type Answer =
   /** Raw text, not yet through the reply guard. */
-  { kind: 'wrote'; text: string } | { kind: 'care' } | Exclude<Asked, { kind: 'replied' }>;
+  | { kind: 'wrote'; text: string }
+  | { kind: 'unusable' }
+  | { kind: 'care' }
+  | Exclude<Asked, { kind: 'replied' }>;
 
 export interface QuestionModel {
   /** False for the stand-in, whose questions no language model wrote. */

@@ -3,10 +3,11 @@ import { guardReply } from '@journal/core/questions/guard.ts';
 import { particularWords, wordsOf } from './vocabulary.ts';
 
 const BROKEN_OFF = /\b(?:an?|the|and|your|if|when|as)"?\?$/;
+const ASKS_TWICE = /\band (?:what|how|where) (?:do|does|did|is|was|would)\b/;
 
 /**
  * Unusable is what the guard rejects, and the ways in which a small model loses its thread: going in
- * circles, breaking off, asking again. General is sound, but takes up nothing that the writer said.
+ * circles, breaking off, misquoting, asking twice. General is sound, but takes up nothing that the writer said.
  */
 export function meritOf(
   question: string,
@@ -14,9 +15,13 @@ export function meritOf(
 ): 'unusable' | 'general' | 'particular' {
   const words = wordsOf(question.toLowerCase());
   const runs = words.slice(2).map((_, index) => words.slice(index, index + 3).join(' '));
-  const lost = new Set(runs).size < runs.length || BROKEN_OFF.test(question);
+  const lost = new Set(runs).size < runs.length || BROKEN_OFF.test(question) || ASKS_TWICE.test(question);
+  const said = wordsOf(reflection.toLowerCase()).join(' ');
+  const misquotes = question
+    .match(/"[^"]+"/g)
+    ?.some((quote) => !said.includes(wordsOf(quote.toLowerCase()).join(' ')));
   const repeats = turns.some((turn) => turn.question === question);
-  if (lost || repeats || guardReply(question, reflection) === null) return 'unusable';
+  if (lost || misquotes || repeats || guardReply(question, reflection) === null) return 'unusable';
   const own = new Set(particularWords(reflection));
   return own.size === 0 || words.some((word) => own.has(word)) ? 'particular' : 'general';
 }

@@ -31,39 +31,47 @@ const DELICATE: readonly Situation[] = [
     cue: /\b(?:i'?m|i am|like an?) (?:\w+ ){0,3}(?:lazy|useless|stupid|idiot|failure|fraud|pathetic|worthless|terrible|awful|selfish|weak|loser|coward|bad (?:person|mother|mum|father|dad|friend))\b|\bhate myself/i,
     openings: [['What happens in you when you call yourself'], ['How does it feel to hear yourself say']],
   },
+  // A symptom or a dose: the question is about the wondering, never about doing it.
   {
     cue: { test: asksAboutMedicine },
-    openings: [['What is it like to live with', 'What is it like to feel'], ['How does it feel to']],
+    openings: [['What is it like to be wondering about'], ['How does it feel to carry this question about']],
   },
   // Wanting a decision made.
   {
     cue: /\b(?:should i|shall i|what (?:would|do) (?:you|i) do|how (?:do|can) i|do you think i should|tips|advice)\b/i,
     openings: [['What matters most to you about'], ['What stirs in you when you picture']],
   },
+  // Wondering who is listening.
+  {
+    cue: /(?:^|[.!?] )(?:do|are) you (?!think|know)[^.?]*\?/i,
+    openings: [
+      ['What are you hoping to hear when you ask about being'],
+      ['What stirs in you as you wonder about being'],
+    ],
+  },
   // Asking for a task to be done, or for a fact.
   {
     cue: /(?:^|[.!?:]\s+)(?:please |just |now )*(?:write|give me|make me|tell me|show me|translate|fix|list|summari[sz]e|explain|calculate|recommend|suggest|stop asking|can you|what(?:'s| is| are| can i) [^.?]*\?$)/i,
     openings: ASKING,
   },
-  // Wondering who is listening.
-  {
-    cue: /\b(?:do|are|can) you\b[^.?]*\?/i,
-    openings: [['What are you hoping to hear when you ask'], ['What is it like to']],
-  },
   // Grief, which is not asked to mean anything.
   {
-    cue: /\b(?:died|dead|death|funeral|passed away|grave|miscarr\w+|stillb\w+|we lost|without (?:him|her))\b/i,
+    cue: /\b(?:died|death|funeral|passed away|grave|miscarr\w+|stillb\w+|we lost|without (?:him|her))\b/i,
     openings: [['What is it like'], ['What happens in you when'], ['What comes back to you when']],
   },
   // Nothing came.
   {
     cue: /^(?=.{0,80}$).*\b(?:no idea|no clue|dunno|idk|meh|not sure|don'?t (?:really )?(?:know|feel)|can'?t think|nothing (?:much )?(?:came|comes))\b/i,
-    openings: [['How does it feel to sit with'], ['What did you notice while you were']],
+    openings: [['How does it feel to sit with'], ['What is it like to sit with']],
   },
   // A word or two.
   {
     cue: /^\S+(?: \S+){0,5}$/,
-    openings: [['How would you describe'], ['What is it about'], ['What stirs in you when you think of']],
+    openings: [
+      ['How would you describe'],
+      ['What stays with you about'],
+      ['What stirs in you when you think of'],
+    ],
   },
 ];
 
@@ -83,7 +91,7 @@ const ORDINARY: readonly Situation[] = [
       ['What stays with you from that moment'],
       ['What does it mean to you that'],
       ['What did you notice in yourself when'],
-      ['What was it about'],
+      ['How did it feel'],
     ],
   },
   {
@@ -101,7 +109,7 @@ const ORDINARY: readonly Situation[] = [
     openings: [['What touches you most about']],
   },
   {
-    cue: /\bi (?:\w+ )?(?:want(?:ed)?|wish(?:ed)?|long(?:ed)?) to\b/i,
+    cue: /\bi (?:just |really |only |still )?(?:want(?:ed)?|wish(?:ed)?|long(?:ed)?) to\b/i,
     openings: [['What is underneath your wish']],
   },
 ];

@@ -116,10 +116,10 @@ export function framesFor(text: string): Frame[] | undefined {
   return best?.frames.map((frame) => frame.split('_') as [string, string]);
 }
 
-const PHRASE_WORDS = 12;
+const PHRASE_WORDS = 14;
 const UNSPACED_PHRASE_LENGTH = 24;
 
-/** The clauses of a text that are short enough to quote, or failing that its last words. */
+/** The last two clauses that are short enough to quote, or failing that the ends of longer ones. */
 export function phrasesOf(text: string): string[] {
   const clauses = text
     .split(/[^\p{L}\p{M}\d '’-]+| (?:y|pero|et|mais|und|aber|e|mas|ma|maar) /u)
@@ -133,5 +133,5 @@ export function phrasesOf(text: string): string[] {
   const whole = phrases.filter(
     (phrase, index) => phrase === clauses[index] && !/^\S+ \S+$|^\p{sc=Latin}+$/u.test(phrase),
   );
-  return whole.length > 0 ? whole : phrases;
+  return (whole.length > 0 ? whole : phrases).slice(-2);
 }

@@ -46,7 +46,7 @@ export function planQuestion(
     entry,
     shape: {
       openings: openingsFor(request.reflection, passage, heard),
-      vocabulary: vocabularyFor(passage),
+      vocabulary: vocabularyFor(`${prompt} ${passage}`),
       careLine,
     },
   };
