@@ -13,8 +13,8 @@ import { LockGate } from './screens/lock/LockGate';
 import { CatchRenderErrors } from './screens/trouble/CatchRenderErrors';
 import { FaultBanner } from './screens/trouble/FaultBanner';
 import { TroubleScreen } from './screens/trouble/TroubleScreen';
+import { Covered } from './ui/covered';
 import { KeyboardProvider } from './ui/Keyboard';
-import { SheetsHidden } from './ui/Sheet';
 import { ColorsContext, PALETTES } from './ui/theme';
 
 export function App({ launched }: { launched: Store<Launch> }): ReactElement {
@@ -45,13 +45,13 @@ export function App({ launched }: { launched: Store<Launch> }): ReactElement {
 function Journal({ world }: { world: World }): ReactElement {
   const locked = useStore(useCore().lock.locked);
   return (
-    <SheetsHidden value={locked}>
+    <Covered value={locked}>
       <FaultBanner world={world} />
       <CatchRenderErrors>
         <Navigation />
         <ConsentSheet />
         <CareSheet />
       </CatchRenderErrors>
-    </SheetsHidden>
+    </Covered>
   );
 }

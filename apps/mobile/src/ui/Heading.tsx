@@ -1,5 +1,6 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { use, useEffect, useRef, type ReactElement } from 'react';
 import type { TextInstance } from 'react-native';
+import { Covered } from './covered';
 import { moveFocusTo } from './focus';
 import { Text, type TextProps } from './Text';
 
@@ -12,9 +13,10 @@ interface HeadingProps extends TextProps {
 /** A screen's main heading. Focus moves to it when it appears, and whenever its words change. */
 export function Heading({ children, mayTakeFocus, ...rest }: HeadingProps): ReactElement {
   const ref = useRef<TextInstance>(null);
+  const covered = use(Covered);
   useEffect(() => {
-    if (ref.current && mayTakeFocus?.() !== false) moveFocusTo(ref.current);
-  }, [children, mayTakeFocus]);
+    if (ref.current && !covered && mayTakeFocus?.() !== false) moveFocusTo(ref.current);
+  }, [children, covered, mayTakeFocus]);
   return (
     <Text ref={ref} variant="title" heading={1} {...rest}>
       {children}

@@ -33,7 +33,7 @@ export function Icon({
 }): ReactElement {
   const colors = useColors();
   return (
-    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden>
+    <Svg width={size} height={size} viewBox="0 0 24 24" aria-hidden style={{ flexShrink: 0 }}>
       <Path
         d={PATHS[name]}
         fill="none"

@@ -1,15 +1,13 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
+import { Covered } from './covered';
 import { Heading } from './Heading';
 import { AboveKeyboard } from './Keyboard';
 import { FadeIn } from './motion';
 import { Text } from './Text';
 import { column, space, useColors } from './theme';
-
-/** A sheet is drawn above the whole window, so it has to be told when the app is covered. */
-export const SheetsHidden = createContext(false);
 
 interface SheetProps {
   title: string;
@@ -21,7 +19,7 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement | null {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  if (use(SheetsHidden)) return null;
+  if (use(Covered)) return null;
   return (
     <Modal
       transparent

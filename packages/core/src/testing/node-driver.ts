@@ -5,11 +5,14 @@ export interface NodeDriver extends Sql {
   close(): void;
 }
 
-/** Real SQLite for tests, benchmarks and commands. Foreign keys start off, as they do on a phone. */
+/** Real SQLite for tests, benchmarks and commands. Foreign keys and defensive mode start off, as on a phone. */
 export function nodeDriver(path = ':memory:'): NodeDriver {
   // Not an import, which Jest's resolver would not find.
   const sqlite = process.getBuiltinModule('node:sqlite');
-  const db: DatabaseSync = new sqlite.DatabaseSync(path, { enableForeignKeyConstraints: false });
+  const db: DatabaseSync = new sqlite.DatabaseSync(path, {
+    enableForeignKeyConstraints: false,
+    defensive: false,
+  });
   const statements = new Map<string, StatementSync>();
   return {
     exec: async (sql) => db.exec(sql),

@@ -18,12 +18,14 @@ import { HandsFree } from './HandsFree';
 import { MicButton, MicNotice, MicStatus } from './Microphone';
 import { PrivacyChoices } from './PrivacyChoices';
 import { Question } from './Question';
+import { useHeardInView } from './use-heard-in-view';
 
 export function ReflectScreen(): ReactElement | null {
   const { practice, voice } = useCore();
   const session = useStore(practice.session);
   const field = useRef<FieldHandle>(null);
   const scroll = useRef<ScrollViewInstance>(null);
+  useHeardInView(field);
   const [leaving, setLeaving] = useState(false);
   useBack(useCallback(() => setLeaving(true), []));
   const handsFree = useStore(voice.handsFree.step, isRunning);
