@@ -6,6 +6,7 @@ import type { Secrets } from '../storage/secrets.ts';
 import type { Store } from '../store.ts';
 import type { Clock } from '../time/clock.ts';
 import type { Day } from '../time/days.ts';
+import { compactOnLeaving } from './compaction.ts';
 import { createEditing, type Editing } from './editing.ts';
 import { createListing, windowStart, type Listing } from './listing.ts';
 import { createSearch, type Search } from './search/search.ts';
@@ -39,12 +40,15 @@ interface ArchiveParts {
   journal: Journal;
   plan: Store<Plan>;
   today: Store<unknown>;
+  foreground: Store<boolean>;
+  practice: { session: Store<unknown> };
 }
 
 export function createArchive(parts: ArchiveParts, world: ArchiveWorld): Archive {
   const { db, clock, journal, plan, today } = parts;
   const firstVisibleDay = (): Day => windowStart(plan.get(), clock.today());
   const phrase = createRecoveryPhrase(parts.secrets, world.cipher);
+  compactOnLeaving(db, parts.foreground, parts.practice.session);
 
   // Not at launch: some browsers put the question to the person, who by now has something to keep.
   const stopWaiting = journal.revision.subscribe(() => {

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { settle } from '../testing/clock.ts';
 import { journalFile } from '../testing/journal-file.ts';
 import { nodeDriver } from '../testing/node-driver.ts';
 import { sampleJournal, sampleSession } from '../testing/sample-journal.ts';
@@ -86,7 +87,46 @@ describe('on the raw bytes of a real file', () => {
     expect(remaining(file.rawBytes())).toEqual(sessions.map((_, n) => n).slice(count));
   });
 
-  test('so does a draft that was typed over, sent and then deleted', async () => {
+  test('a word that the index uses as the key of a page goes when the app is left', async () => {
+    using file = journalFile();
+    const { archive, world } = await testCore({ driver: nodeDriver(file.path) });
+    // Neighbours that differ only in their last letter make keys of whole words.
+    const sessions = [...'abcdefghijklmnopqrstuvwxyz'].map((last) =>
+      sampleSession(
+        '2027-01-05',
+        [Array.from({ length: 60 }, (_, stem) => `canary${stem}q${last}`).join(' ')],
+        { id: last },
+      ),
+    );
+    await archive.merge(sessions);
+    const [key] = await world.driver.all<{ word: string }>(
+      "SELECT substr(CAST(term AS TEXT), 2) AS word FROM search_idx WHERE word GLOB 'canary*q?'",
+    );
+    await archive.remove(key!.word.at(-1)!);
+    expect(file.rawBytes().includes(key!.word)).toBe(true);
+    world.foreground.set(false);
+    await settle();
+    expect(file.rawBytes().includes(key!.word)).toBe(false);
+    await world.driver.exec("INSERT INTO search (search) VALUES ('integrity-check')");
+  });
+
+  test('a stale copy in the file’s free space goes when the app is next left, even after a kill', async () => {
+    using file = journalFile();
+    const killed = await marked(file.path);
+    // Stands for the copy that SQLite now and then leaves behind when it moves a row.
+    await killed.world.driver.exec(`PRAGMA secure_delete = OFF;
+      CREATE TABLE moved AS SELECT printf('%.200000c', ' ') || '${secret(0)}'; DROP TABLE moved;
+      PRAGMA secure_delete = ON`);
+    await killed.archive.remove(killed.sessions[0]!.id);
+    const core = await killed.relaunch();
+    expect(remaining(file.rawBytes())).toContain(0);
+    core.world.foreground.set(false);
+    await settle();
+    expect(await core.archive.search({ query: secret(1) })).toHaveLength(1);
+    expect(remaining(file.rawBytes())).not.toContain(0);
+  });
+
+  test('nothing is left of a draft that was typed over, sent and then deleted', async () => {
     using file = journalFile();
     const core = await testCore({ driver: nodeDriver(file.path) });
     await core.reachReflect();

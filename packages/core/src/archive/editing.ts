@@ -1,8 +1,9 @@
 import type { Journal } from '../session/journal.ts';
 import type { Session, Turn } from '../session/session.ts';
-import type { Database } from '../storage/database.ts';
-import type { Files } from './transfer/files.ts';
+import type { Database, Transaction } from '../storage/database.ts';
+import { markWordsRemoved } from './compaction.ts';
 import { wordsOf } from './search/words.ts';
+import type { Files } from './transfer/files.ts';
 
 export interface Edit {
   turnId: string;
@@ -16,10 +17,15 @@ export interface Editing {
 }
 
 export function createEditing(db: Database, journal: Journal, files: Files): Editing {
+  async function takeOut(change: (tx: Transaction) => Promise<unknown>): Promise<void> {
+    await db.write((tx) => change(tx).then(() => markWordsRemoved(tx)));
+    await files.clear();
+  }
+
   return {
     async edit(sessionId, edit, quotingQuestions) {
       if (edit.text.trim() === '') return 'empty';
-      await db.write((tx) =>
+      await takeOut((tx) =>
         journal.change(tx, sessionId, (session) => {
           for (const turn of quotingQuestions === 'remove' ? turnsQuoting(session, edit) : []) {
             turn.aiQuestion = null;
@@ -29,14 +35,10 @@ export function createEditing(db: Database, journal: Journal, files: Files): Edi
           if (edited) edited.reflectionText = edit.text.trim();
         }),
       );
-      await files.clear();
       return 'saved';
     },
 
-    async remove(sessionId) {
-      await db.write((tx) => journal.remove(tx, sessionId));
-      await files.clear();
-    },
+    remove: (sessionId) => takeOut((tx) => journal.remove(tx, sessionId)),
   };
 }
 

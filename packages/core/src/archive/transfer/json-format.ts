@@ -112,7 +112,7 @@ export async function readJson(bytes: Bytes, breathe: () => Promise<void>): Prom
   if (!v.is(Identity, json)) return refuse('foreign');
   if (typeof json.version === 'number' && json.version > VERSION) return refuse('newer');
   const envelope = v.safeParse(Envelope, json, { abortEarly: true });
-  if (!envelope.success) return refuse('damaged', v.getDotPath(envelope.issues[0]) ?? undefined);
+  if (!envelope.success) return refuse('damaged', `its field ${v.getDotPath(envelope.issues[0])}`);
 
   const sessions: Session[] = [];
   for (const record of envelope.output.sessions) {
@@ -139,6 +139,7 @@ function parse(bytes: Bytes): { kind: 'parsed'; json: unknown } | Refusal {
     return { kind: 'parsed', json: JSON.parse(text) };
   } catch {
     if (!text.includes(`"${FORMAT}"`)) return refuse('foreign');
-    return refuse(/\]\s*\}$/.test(text.slice(-100)) ? 'damaged' : 'cut-off');
+    const isCutOff = text.startsWith('{') && !text.endsWith('}');
+    return isCutOff ? refuse('cut-off') : refuse('damaged', 'its JSON syntax');
   }
 }

@@ -2,6 +2,7 @@ import { produce } from 'immer';
 import { isOpen, isWaiting, IS_OPEN_SQL, type Session } from '../../session/session.ts';
 import { fail } from '../../session/turns.ts';
 import type { Sql } from '../../storage/database.ts';
+import { markWordsRemoved } from '../compaction.ts';
 import { writeSessions } from './bulk-write.ts';
 
 export interface MergeCounts {
@@ -53,6 +54,7 @@ export async function mergeSessions(tx: Sql, sessions: Session[], progress: Prog
     });
 
   await writeSessions(tx, keyed, replacedKeys, progress);
+  if (counts.updated > 0) await markWordsRemoved(tx);
   return counts;
 }
 
