@@ -6,7 +6,8 @@ export function moveFocusTo(text: TextInstance): void {
   if (active instanceof HTMLTextAreaElement && active.value !== '') return;
   const element = text as unknown as HTMLElement;
   element.tabIndex = -1;
-  element.focus({ preventScroll: true });
+  // A moment later, so that a sheet can first note which control to give focus back to.
+  queueMicrotask(() => element.focus({ preventScroll: true }));
 }
 
 export function spaceBarPresses(press: () => void): object {

@@ -1,11 +1,12 @@
 import { remainingSeconds, spentMs, type Sitting } from '@journal/core/session/sitting.ts';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useCore, useStore } from '../../core-context';
 import { count } from '../../parts/format';
 import { Announcement } from '../../ui/Announcement';
 import { Tap } from '../../ui/Tap';
 import { Text } from '../../ui/Text';
+import { TARGET } from '../../ui/theme';
 
 /** The time left. A screen reader hears it only when this is pressed, never as it changes. */
 export function Countdown(): ReactElement | null {
@@ -26,18 +27,17 @@ export function Countdown(): ReactElement | null {
   if (!sitting) return null;
   const face = spentMs(sitting, now) < 0 ? 'Settling' : digits(remainingSeconds(sitting, now));
   return (
-    <>
+    <View style={styles.target}>
+      <Text variant="caption" tone="soft" centered aria-hidden style={styles.digits}>
+        {hidden && !told ? '·' : face}
+      </Text>
       <Tap
         aria-label="Time left"
         onPress={() => setTold(inWords(sitting, clock.now()))}
-        style={styles.target}
-      >
-        <Text variant="caption" tone="soft" centered aria-hidden style={styles.digits}>
-          {hidden && !told ? '·' : face}
-        </Text>
-      </Tap>
+        style={StyleSheet.absoluteFill}
+      />
       <Announcement text={told} />
-    </>
+    </View>
   );
 }
 
@@ -51,6 +51,6 @@ function inWords(sitting: Sitting, now: number): string {
 }
 
 const styles = StyleSheet.create({
-  target: { alignSelf: 'center', minWidth: 88 },
+  target: { alignSelf: 'center', justifyContent: 'center', minWidth: 88, minHeight: TARGET },
   digits: { fontVariant: ['tabular-nums'] },
 });
