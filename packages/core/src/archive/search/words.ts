@@ -25,10 +25,11 @@ const WORD = new RegExp(`(${UNSPACED}${ATTACHED}{0,8})|${LETTER}(?:${JOINER}?${L
 
 // Most words need no folding but of case, and skipping the rest makes a page of excerpts several times faster.
 const PLAIN_RANGES = [
+  '\\u0902\\u0903\\u093e-\\u094d\\u0e31\\u0e34-\\u0e37\\u0e47-\\u0e4c', // Marks of Devanagari and Thai
   'a-zA-Z0-9А-ИК-ик-я',
   '\\u0627\\u0628\\u062a-\\u063a\\u0641-\\u0648\\u064a', // Arabic
-  '\\u0902-\\u0928\\u092a-\\u0930\\u0932\\u0935-\\u0939\\u093e-\\u094d', // Devanagari
-  '\\u0e01-\\u0e32\\u0e34-\\u0e37\\u0e40-\\u0e4c', // Thai
+  '\\u0905-\\u0928\\u092a-\\u0930\\u0932\\u0935-\\u0939', // Devanagari
+  '\\u0e01-\\u0e30\\u0e32\\u0e40-\\u0e46', // Thai
   '\\u3041-\\u3096\\u30a1-\\u30fa\\u4e00-\\u9fff\\uac00-\\ud7a3', // Kana, Han, Hangul
 ];
 const PLAIN = new RegExp(`^[${PLAIN_RANGES.join('')}]+$`);
