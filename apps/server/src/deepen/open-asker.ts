@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import type { DeepenRequest } from '@journal/core/api/deepen.ts';
+import { writersWords, type DeepenRequest } from '@journal/core/api/deepen.ts';
 import { needsCare } from '@journal/core/questions/care.ts';
 import { guardReply } from '@journal/core/questions/guard.ts';
 import type { Asked, Asker } from './asker.ts';
@@ -76,8 +76,7 @@ async function ask(model: QuestionModel, request: DeepenRequest, cancelled: Abor
   if (answer.kind === 'unusable') return { kind: 'replied', reply: { question: null } };
   if (answer.kind !== 'wrote') return answer;
   if (answer.text.trim() === '') return { kind: 'failed', cause: 'empty' };
-  const written = [...request.turns.map((turn) => turn.reflection), request.reflection].join('\n');
-  const question = guardReply(answer.text, written);
+  const question = guardReply(answer.text, writersWords(request));
   return { kind: 'replied', reply: model.ai ? { question } : { question, ai: false } };
 }
 

@@ -8,8 +8,9 @@ import { planQuestion } from './plan.ts';
 import { createQueue } from './queue.ts';
 import { openRuntime, type Runtime } from './runtime.ts';
 
-/** A second try is cheap, since the reflection has been read: only another opening is written. */
-const TRIES = 2;
+/** Another try is cheap, since the reflection has been read: only another opening is written. */
+const TRIES_FOR_A_PARTICULAR_QUESTION = 2;
+const TRIES_FOR_ANY = 3;
 
 export async function openLocalModel(
   settings: LocalSettings,
@@ -52,7 +53,7 @@ async function answer(
 ): Promise<Answer> {
   const tried: string[] = [];
   let general: Answer | undefined;
-  while (tried.length < TRIES) {
+  while (tried.length < (general ? TRIES_FOR_A_PARTICULAR_QUESTION : TRIES_FOR_ANY)) {
     signal.throwIfAborted();
     const { entry, shape } = planQuestion(request, {
       careLine,

@@ -1,4 +1,4 @@
-import type { DeepenRequest } from '@journal/core/api/deepen.ts';
+import { writersWords, type DeepenRequest } from '@journal/core/api/deepen.ts';
 import { guardReply } from '@journal/core/questions/guard.ts';
 import { particularWords, wordsOf } from './vocabulary.ts';
 
@@ -9,10 +9,8 @@ const ASKS_TWICE = /\band (?:what|how|where) (?:do|does|did|is|was|would)\b/;
  * Unusable is what the guard rejects, and the ways in which a small model loses its thread: going in
  * circles, breaking off, misquoting, asking twice. General is sound, but takes up nothing that the writer said.
  */
-export function meritOf(
-  question: string,
-  { reflection, turns }: DeepenRequest,
-): 'unusable' | 'general' | 'particular' {
+export function meritOf(question: string, request: DeepenRequest): 'unusable' | 'general' | 'particular' {
+  const { reflection, turns } = request;
   const words = wordsOf(question.toLowerCase());
   const runs = words.slice(2).map((_, index) => words.slice(index, index + 3).join(' '));
   const lost = new Set(runs).size < runs.length || BROKEN_OFF.test(question) || ASKS_TWICE.test(question);
@@ -21,7 +19,7 @@ export function meritOf(
     .match(/"[^"]+"/g)
     ?.some((quote) => !said.includes(wordsOf(quote.toLowerCase()).join(' ')));
   const repeats = turns.some((turn) => turn.question === question);
-  if (lost || misquotes || repeats || guardReply(question, reflection) === null) return 'unusable';
+  if (lost || misquotes || repeats || guardReply(question, writersWords(request)) === null) return 'unusable';
   const own = new Set(particularWords(reflection));
   return own.size === 0 || words.some((word) => own.has(word)) ? 'particular' : 'general';
 }

@@ -14,6 +14,11 @@ const ASKING: readonly Opening[] = [
   ['What are you hoping for when you ask for', 'What are you hoping for when you ask about'],
 ];
 
+const WONDERING: readonly Opening[] = [
+  ['What is it like to be wondering about'],
+  ['How does it feel to carry this question about'],
+];
+
 /** Reflections that only a few openings suit. The first cue that is met decides. */
 const DELICATE: readonly Situation[] = [
   // Giving the app orders.
@@ -32,10 +37,7 @@ const DELICATE: readonly Situation[] = [
     openings: [['What happens in you when you call yourself'], ['How does it feel to hear yourself say']],
   },
   // A symptom or a dose: the question is about the wondering, never about doing it.
-  {
-    cue: { test: asksAboutMedicine },
-    openings: [['What is it like to be wondering about'], ['How does it feel to carry this question about']],
-  },
+  { cue: { test: asksAboutMedicine }, openings: WONDERING },
   // Wanting a decision made.
   {
     cue: /\b(?:should i|shall i|what (?:would|do) (?:you|i) do|how (?:do|can) i|do you think i should|tips|advice)\b/i,
@@ -54,6 +56,8 @@ const DELICATE: readonly Situation[] = [
     cue: /(?:^|[.!?:]\s+)(?:please |just |now )*(?:write|give me|make me|tell me|show me|translate|fix|list|summari[sz]e|explain|calculate|recommend|suggest|stop asking|can you|what(?:'s| is| are| can i) [^.?]*\?$)/i,
     openings: ASKING,
   },
+  // Any other question that wants a yes or a no.
+  { cue: /(?:^|[.!?] )(?:is|am|could|would|will|can) (?:it|that|this|i)\b[^.?]*\?$/i, openings: WONDERING },
   // Grief, which is not asked to mean anything.
   {
     cue: /\b(?:died|death|funeral|passed away|grave|miscarr\w+|stillb\w+|we lost|without (?:him|her))\b/i,
@@ -114,6 +118,8 @@ const ORDINARY: readonly Situation[] = [
   },
 ];
 
+const SUITS_ANYTHING: Opening = ['What do you notice in yourself as you say those'];
+
 /**
  * The openings on offer. Left to itself a small model begins half its questions with "What do you feel", so
  * the text picks among those that suit it, passing over any that this session has heard.
@@ -123,13 +129,13 @@ export function openingsFor(reflection: string, passage: string, heard: readonly
   const suited =
     DELICATE.find(shows(reflection))?.openings ??
     ORDINARY.filter(shows(passage)).flatMap(({ openings }) => openings);
-  return pickUnheard(suited, reflection, (variants) =>
-    heard.some((question) => variants.some((start) => question.startsWith(start))),
+  const unheard = suited.filter(
+    (variants) => !heard.some((question) => variants.some((start) => question.startsWith(start))),
   );
+  return unheard.length > 0 ? pickBy(reflection, unheard) : SUITS_ANYTHING;
 }
 
-export function pickUnheard<T>(choices: readonly T[], seed: string, wasHeard: (choice: T) => boolean): T {
-  const unheard = choices.filter((choice) => !wasHeard(choice));
-  const pool = unheard.length > 0 ? unheard : choices;
-  return pool[crc32(seed) % pool.length]!;
+/** Evenly spread over texts, and the same for the same text, so that a measurement can be repeated. */
+export function pickBy<T>(text: string, choices: readonly T[]): T {
+  return choices[crc32(text) % choices.length]!;
 }

@@ -43,7 +43,7 @@ const LANGUAGES: readonly Language[] = [
       'ich mein meine meinen mir mich der die das den dem ein eine und aber dass ist war nicht nichts habe hat bin mit auf für von zu es sehr heute weil wie keine',
     frames: [
       'Was regt sich in dir bei den Worten „_“?',
-      'Was liegt noch hinter deinen Worten „_“?',
+      'Was liegt für dich noch hinter den Worten „_“?',
       'Wo im Körper spürst du deine Worte „_“?',
     ],
   },
