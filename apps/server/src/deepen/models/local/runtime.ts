@@ -17,8 +17,6 @@ const ENTRY_CONTEXT = 384;
 const MAX_REPLY_TOKENS = 128;
 /** llama.cpp cannot be interrupted inside a batch, so long reads go in steps. */
 const READ_STEP = 128;
-/** Favours the question mark. Most of a small model's nonsense comes after a point where it could have stopped. */
-const BREVITY = 1;
 
 export interface Runtime {
   countTokens(text: string): number;
@@ -64,7 +62,6 @@ export async function openRuntime({
       return chat.generateContextState({ chatHistory }).contextText.tokenize(model.tokenizer);
     };
 
-    const questionMark = model.tokenize('?', false, 'trimLeadingSpace');
     const blank = tokensOf({ role: 'user', content: 'Prompt:' });
     const context = await model.createContext({
       contextSize: blank.length + ENTRY_CONTEXT,
@@ -85,7 +82,7 @@ export async function openRuntime({
         const grammar = await llama.createGrammar({ grammar: grammarOf(rest) });
         const options = {
           grammarEvaluationState: new LlamaGrammarEvaluationState({ model, grammar }),
-          tokenBias: withoutFalseStarts(model, shape.vocabulary).set(questionMark, { logit: BREVITY }),
+          tokenBias: withoutFalseStarts(model, shape.vocabulary),
         };
         // The last token is always read afresh, since it is the one that yields the first of the reply.
         await sequence.adaptStateToTokens(tokens.slice(0, -1), false);
