@@ -48,6 +48,29 @@ test('ten years backed up in one browser profile are restored whole in another',
   expect(JSON.parse(String(await download(other, 'Export as JSON'))).sessions).toEqual(sessions);
 });
 
+test('closing the page in the middle of an import leaves the journal as it was', async ({ page }) => {
+  await begin(page);
+  await importSessions(page, [sampleSession(daysAgo(1), ['Here before.'], { id: 'before' })]);
+  await openBackup(page);
+  // Large enough that SQLite has begun to write to the file well before the end.
+  await chooseFile(page, sampleExport(sampleJournal({ count: 6000, lastDay: daysAgo(1) })));
+  await page.waitForFunction(
+    () => {
+      const isFarAlong = Number(document.querySelector('[role=progressbar]')?.ariaValueNow) >= 65;
+      // Nothing more reaches the database, so the import cannot finish before the reload.
+      if (isFarAlong) Worker.prototype.postMessage = () => undefined;
+      return isFarAlong;
+    },
+    null,
+    { timeout: 60_000 },
+  );
+  await page.reload();
+  await openBackup(page);
+  expect(JSON.parse(String(await download(page, 'Export as JSON'))).sessions).toMatchObject([
+    { id: 'before' },
+  ]);
+});
+
 test('a file that cannot be imported is refused by name', async ({ page }) => {
   await begin(page);
   await openBackup(page);
