@@ -4,27 +4,26 @@ import type { Page } from '@playwright/test';
 import { startLocalServer } from '../scripts/browser/local-server.ts';
 import { addOfflineCopy } from '../scripts/build/offline.ts';
 import { expect, test } from './fixtures.ts';
+import { begin, button, field, finish, heading, openTab, reachReflect } from './steps.ts';
 
 test.use({ serviceWorkers: 'allow' });
 
 const WORDS = 'The kettle ticked as it cooled.';
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
-async function visitOnce(page: Page, url = '/') {
-  await page.goto(url);
-  await button(page, 'Continue').click();
-  await expect(button(page, 'Start')).toBeVisible();
+async function visitOnce(page: Page) {
+  await begin(page);
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 }
 
 async function keepASession(page: Page) {
-  await button(page, 'Start').click();
-  await button(page, 'End early').click();
-  await page.getByLabel('Your reflection').fill(WORDS);
-  await button(page, 'Finish').click();
-  await button(page, 'Done').click();
+  await expect(button(page, 'Start')).toBeVisible();
+  const prompt = await heading(page).innerText();
+  await reachReflect(page);
+  await field(page).fill(WORDS);
+  await finish(page);
   await page.reload();
-  await page.getByRole('tab', { name: 'Archive' }).click();
+  await openTab(page, 'Archive');
+  await page.getByRole('button', { name: prompt }).click();
   await expect(page.getByText(WORDS)).toBeVisible();
 }
 
@@ -80,7 +79,7 @@ test('an update shows whole at the next launch, and is then what opens offline',
   const folder = info.outputPath('web');
   await cp(process.env.WEB_DIR!, folder, { recursive: true, filter: (path) => !/\.(br|gz)$/.test(path) });
   const server = await startLocalServer({ WEB_DIR: folder });
-  const page = await browser.newPage({ serviceWorkers: 'allow' });
+  const page = await browser.newPage({ baseURL: server.url, serviceWorkers: 'allow' });
   const cacheNames = () => page.evaluate(() => caches.keys());
   async function expectUpdated() {
     await page.reload();
@@ -91,7 +90,7 @@ test('an update shows whole at the next launch, and is then what opens offline',
   }
 
   try {
-    await visitOnce(page, server.url);
+    await visitOnce(page);
     const [oldCache] = await cacheNames();
 
     const index = join(folder, 'index.html');

@@ -13,6 +13,7 @@ const PACKAGE = join(DIST, 'package');
 const LLAMA = 'node-llama-cpp';
 // Bundled CommonJS packages still call `require` for Node's own modules.
 const REQUIRE = "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);";
+const OPTIONAL_AND_UNUSED = ['pg-native', 'zod-to-json-schema'];
 const FOR_NODE = { bundle: true, platform: 'node', format: 'esm' } as const;
 
 const web = await buildWeb('try-out', console.error);
@@ -31,7 +32,7 @@ await build({
   outdir: join(PACKAGE, 'server'),
   // What the server loads only when it is set up to use it stays unloaded here too.
   splitting: true,
-  external: [LLAMA, 'pg-native'],
+  external: [LLAMA, ...OPTIONAL_AND_UNUSED],
   banner: { js: REQUIRE },
 });
 carryPackage(LLAMA, PACKAGE);
