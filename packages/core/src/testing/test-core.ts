@@ -64,7 +64,7 @@ export function testWorld(given: Partial<TestWorld> = {}): TestWorld {
     driver: given.driver ?? nodeDriver(),
     newId: () => process.getBuiltinModule('node:crypto').randomUUID(),
     secrets: memorySecrets(),
-    account: testAccountWorld(shared),
+    account: testAccountWorld(),
     archive: testArchiveWorld(),
     bells: testBellsWorld(shared),
     lock: testLockWorld(),

@@ -1,0 +1,43 @@
+import { planFor } from '@journal/core/account/plan.ts';
+import type { Catalogue } from '@journal/core/account/purchases.ts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { count } from '../../parts/format';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { space, useColors } from '../../ui/theme';
+
+const FREE = planFor(false);
+
+export function Benefits({ quotas }: Pick<Catalogue, 'quotas'>): ReactElement {
+  const { accent } = useColors();
+  const cap = quotas
+    ? `Up to ${count(quotas.premium, 'AI question')} a day`
+    : 'AI questions up to a daily cap';
+  const benefits = {
+    'As many turns as you need': `${cap}, in place of ${FREE.aiQuestionsPerSession} a session. They need your words to be sent, and you are asked first.`,
+    'Your whole archive, and search': `Every session, not only the last ${FREE.archiveDays} days.`,
+    'A category of your choosing': 'Stay with one theme for as long as you like.',
+  };
+  return (
+    <View role="list" style={styles.list}>
+      {Object.entries(benefits).map(([name, detail]) => (
+        <View key={name} role="listitem" style={styles.benefit}>
+          <Icon name="check" color={accent} />
+          <View style={styles.words}>
+            <Text variant="serif">{name}</Text>
+            <Text variant="caption" tone="soft">
+              {detail}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.m, marginVertical: space.s },
+  benefit: { flexDirection: 'row', gap: 12 },
+  words: { flex: 1, gap: 2 },
+});
