@@ -1,4 +1,5 @@
-import { openAccount, type Account, type AccountWorld } from './account/account.ts';
+import { createAccount, type Account } from './account/account.ts';
+import type { AccountWorld } from './account/ports.ts';
 import { createApi, type ServerFetch } from './api/client.ts';
 import { createArchive, type Archive, type ArchiveWorld } from './archive/archive.ts';
 import { createBells, type Bells, type BellsWorld } from './bells/bells.ts';
@@ -30,6 +31,10 @@ export interface World {
   clock: Clock;
   newId(): string;
   server: ServerFetch;
+  /** For links to the server's own pages. */
+  serverUrl: string;
+  /** The device's country, which chooses the help line. */
+  region(): string | null;
   secrets: Secrets;
   foreground: Store<boolean>;
   account: AccountWorld;
@@ -39,7 +44,7 @@ export interface World {
   voice: VoiceWorld;
 }
 
-export interface Core {
+export interface Core extends Pick<World, 'serverUrl' | 'region'> {
   db: Database;
   clock: Clock;
   settings: Settings;
@@ -73,13 +78,13 @@ export async function openCore(world: World): Promise<Opened> {
 }
 
 async function assemble(world: World, db: Database): Promise<Core> {
-  const { clock, newId, secrets, foreground } = world;
+  const { clock, newId, secrets, foreground, serverUrl, region } = world;
   const api = createApi(world.server, clock);
   const settings = await openSettings(db);
   const journal = createJournal(db, clock);
   const base = { db, clock, newId, secrets, foreground, api, settings, journal };
 
-  const account = await openAccount(base, world.account);
+  const account = createAccount(base, world.account);
   const { plan } = account;
   const client = createDeepenClient(api, account.authorizedApi);
   const consent = createConsent(settings, client);
@@ -103,5 +108,5 @@ async function assemble(world: World, db: Database): Promise<Core> {
   }
 
   const features = { account, consent, careMessage, followUps, practice, today, archive, bells, lock, voice };
-  return { db, clock, settings, journal, ...features, eraseEverything };
+  return { db, clock, serverUrl, region, settings, journal, ...features, eraseEverything };
 }

@@ -3,7 +3,6 @@ import { HELP_LINES, helpLineFor, type HelpLine } from '@journal/core/questions/
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useCore, useStore } from '../core-context';
-import { deviceRegion } from '../platform/region';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { RadioRow } from '../ui/Rows';
@@ -24,12 +23,12 @@ interface SupportSheetProps {
 }
 
 export function SupportSheet({ onClose, opening, children }: SupportSheetProps): ReactElement {
-  const { settings } = useCore();
+  const { settings, region } = useCore();
   // Held here too, so that the right number shows even when the choice cannot be saved.
   const [picked, setPicked] = useState<string | null>(null);
   const [picking, setPicking] = useState(false);
   const saved = useStore(settings, (values) => values.helpCountry);
-  const help = helpLineFor(picked ?? saved ?? deviceRegion());
+  const help = helpLineFor(picked ?? saved ?? region());
 
   function pick(country: string): void {
     setPicked(country);

@@ -3,6 +3,7 @@ import { createStore, type Store } from '@journal/core/store.ts';
 import type { Clock } from '@journal/core/time/clock.ts';
 import { localDay } from '@journal/core/time/days.ts';
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { AppState } from 'react-native';
 import { accountWorld } from './account/world';
 import { archiveWorld } from './archive/world';
@@ -35,6 +36,8 @@ export async function openWorld(onOpenElsewhere: () => void): Promise<World> {
     clock,
     newId: randomUUID,
     server: (path, init) => fetch(SERVER_URL + path, init),
+    serverUrl: SERVER_URL,
+    region: () => getLocales().find((locale) => locale.regionCode)?.regionCode ?? null,
     secrets,
     foreground: watchForeground(),
     account: accountWorld(),

@@ -1,18 +1,15 @@
 import { createElement } from 'react';
-import { notebook } from './notebook';
 import type { TryOut } from './seam';
-import { standIns, type StandIns } from './stand-ins';
-import { openSwitches } from './switches';
-import { TITLE, ToolsScreen } from './ToolsScreen';
+import { openStandIns, type StandIns } from './stand-ins';
+import { ToolsScreen } from './ToolsScreen';
 
-// Set at launch, before any screen exists.
-let inUse: StandIns;
+let standIns: StandIns;
 
 export const tryOut: TryOut = {
-  title: TITLE,
-  Screen: () => createElement(ToolsScreen, inUse),
-  adapt(world) {
-    inUse = standIns(world, openSwitches(notebook));
-    return inUse.world;
+  title: 'Try-out tools',
+  Screen: () => createElement(ToolsScreen, { standIns }),
+  async adapt(world) {
+    standIns = await openStandIns(world);
+    return standIns.world;
   },
 };

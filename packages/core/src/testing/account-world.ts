@@ -1,17 +1,34 @@
-import type { AccountWorld } from '../account/world.ts';
+import type { AccountWorld, Billing, Bought, Purchase } from '../account/ports.ts';
+import type { Receipt } from '../api/entitlements.ts';
 
 export interface TestAccountWorld extends AccountWorld {
-  /** Opens the app with this address, and says whether that signed in. */
-  openLink(url: string): Promise<boolean>;
+  billing: Billing;
+  /** What the store answers to the next Buy. */
+  nextBuy: Bought;
+  /** What the store lists for a Restore. */
+  owned: Receipt[];
+  /** A purchase that the store sends by itself. */
+  deliver(purchase: Purchase): void;
+  openLink(secret: string): Promise<boolean>;
 }
 
-/** A device with no store and no Apple sign-in, unless they are given. */
-export function testAccountWorld(given: Partial<AccountWorld> = {}): TestAccountWorld {
+export function testAccountWorld(): TestAccountWorld {
   const world: TestAccountWorld = {
-    shop: given.shop ?? null,
-    askApple: given.askApple ?? null,
-    watchLinks: (open) => void (world.openLink = open),
+    nextBuy: { kind: 'cancelled' },
+    owned: [],
+    deliver: () => undefined,
     openLink: async () => false,
+    billing: {
+      plans: async (ids) =>
+        ids.map((id) => ({ id, price: '€4', period: id.includes('year') ? 'year' : 'month' })),
+      buy: async () => world.nextBuy,
+      watch: (listener) => void (world.deliver = listener),
+      receipts: async () => world.owned,
+      manage: async () => undefined,
+    },
+    appleSignIn: null,
+    sha256: async (text) => process.getBuiltinModule('node:crypto').hash('sha256', text),
+    onSignInLink: (listener) => void (world.openLink = listener),
   };
   return world;
 }

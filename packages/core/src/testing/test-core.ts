@@ -64,6 +64,8 @@ export function testWorld(given: Partial<TestWorld> = {}): TestWorld {
     driver: given.driver ?? nodeDriver(),
     newId: () => process.getBuiltinModule('node:crypto').randomUUID(),
     secrets: memorySecrets(),
+    serverUrl: 'https://journal.example',
+    region: () => 'US',
     account: testAccountWorld(),
     archive: testArchiveWorld(),
     bells: testBellsWorld(shared),

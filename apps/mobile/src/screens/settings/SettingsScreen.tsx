@@ -6,7 +6,6 @@ import { attempt } from '../../parts/attempt';
 import { DISCLAIMER } from '../../parts/disclaimer';
 import { DurationPicker } from '../../parts/DurationPicker';
 import { SupportSheet } from '../../parts/SupportSheet';
-import { SERVER_URL } from '../../platform/server-url';
 import { tryOut } from '../../try-out/seam';
 import { Heading } from '../../ui/Heading';
 import { Row, Section } from '../../ui/Rows';
@@ -22,6 +21,7 @@ import { VoiceSection } from './VoiceSection';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const { serverUrl } = useCore();
   const [supportOpen, setSupportOpen] = useState(false);
   return (
     <Screen aboveTabs contentStyle={styles.content}>
@@ -35,8 +35,8 @@ export function SettingsScreen(): ReactElement {
       <LockSection />
       <JournalSection />
       <Section title="About">
-        <Row label="Privacy" onPress={() => Linking.openURL(`${SERVER_URL}/privacy`)} />
-        <Row label="Terms" onPress={() => Linking.openURL(`${SERVER_URL}/terms`)} />
+        <Row label="Privacy" onPress={() => Linking.openURL(`${serverUrl}/privacy`)} />
+        <Row label="Terms" onPress={() => Linking.openURL(`${serverUrl}/terms`)} />
         {tryOut && <Row label={tryOut.title} onPress={() => navigation.navigate('Tools')} />}
       </Section>
       <Text variant="caption" tone="soft">

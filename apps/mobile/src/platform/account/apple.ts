@@ -1,0 +1,3 @@
+import type { AccountWorld } from '@journal/core/account/ports.ts';
+
+export const appleSignIn: AccountWorld['appleSignIn'] = null;
