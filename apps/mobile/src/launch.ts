@@ -15,7 +15,7 @@ export function launch(openWorld: (onOpenElsewhere: () => void) => Promise<World
 
   async function open(): Promise<Launch> {
     const real = await openWorld(() => state.set({ kind: 'elsewhere' }));
-    const world = tryOut ? await tryOut.adapt(real) : real;
+    const world = tryOut?.adapt(real) ?? real;
     try {
       const opened = await openCore(world);
       return opened.kind === 'newer' ? opened : { ...opened, world };

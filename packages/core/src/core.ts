@@ -1,5 +1,4 @@
-import { createAccount, type Account } from './account/account.ts';
-import type { AccountWorld } from './account/ports.ts';
+import { openAccount, type Account, type AccountWorld } from './account/account.ts';
 import { createApi, type ServerFetch } from './api/client.ts';
 import { createArchive, type Archive, type ArchiveWorld } from './archive/archive.ts';
 import { createBells, type Bells, type BellsWorld } from './bells/bells.ts';
@@ -84,7 +83,7 @@ async function assemble(world: World, db: Database): Promise<Core> {
   const journal = createJournal(db, clock);
   const base = { db, clock, newId, secrets, foreground, api, settings, journal };
 
-  const account = createAccount(base, world.account);
+  const account = await openAccount(base, world.account);
   const { plan } = account;
   const client = createDeepenClient(api, account.authorizedApi);
   const consent = createConsent(settings, client);

@@ -1,32 +1,40 @@
-import type { Api } from '@journal/core/api/client.ts';
 import { InboxReply, type InboxMessage } from '@journal/core/api/try-out.ts';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { Row, Section } from '../ui/Rows';
+import type { StandIns } from './stand-ins';
 
 const SHOWN = 5;
 
-/** The mail that the server has sent, which under the try-out switch goes nowhere else. */
-export function Inbox({ api }: { api: Api }): ReactElement {
-  const [messages, setMessages] = useState<InboxMessage[]>([]);
-  useEffect(() => {
-    void api({ method: 'GET', path: '/try-out/inbox', reply: InboxReply }).then((inbox) => {
-      if (inbox.kind === 'ok') setMessages(inbox.value.messages.slice(0, SHOWN));
-    });
-  }, [api]);
+export function Inbox({ api }: StandIns): ReactElement {
+  const [messages, setMessages] = useState<InboxMessage[] | null>([]);
+  const look = useCallback(
+    () =>
+      api({ method: 'GET', path: '/try-out/inbox', reply: InboxReply }).then((reply) =>
+        setMessages(reply.kind === 'ok' ? reply.value.messages.slice(0, SHOWN) : null),
+      ),
+    [api],
+  );
+  useEffect(() => void look(), [look]);
+
+  const empty = messages ? 'No mail yet. Sign-in emails arrive here.' : 'The inbox could not be reached.';
   return (
-    <Section title="Inbox">
-      {messages.length === 0 && (
-        <Row label="No mail yet" detail="Sign-in mail arrives here and in the terminal." />
-      )}
-      {messages.map(({ to, code, link, receivedAt }) => (
+    <Section title="Local inbox">
+      {messages?.map(({ to, code, link, receivedAt }) => (
         <Row
           key={receivedAt + code}
-          label={code}
-          detail={link ? `To ${to}. Press to open its link.` : `To ${to}.`}
+          label={to}
+          detail={link ? `Code ${code}. Press to open the link.` : `Code ${code}`}
           onPress={link ? () => Linking.openURL(link) : undefined}
         />
       ))}
+      <Row
+        label="Check for mail"
+        detail={messages?.length ? undefined : empty}
+        tone="accent"
+        icon={null}
+        onPress={look}
+      />
     </Section>
   );
 }

@@ -1,15 +1,18 @@
 import { createElement } from 'react';
+import { notebook } from './notebook';
 import type { TryOut } from './seam';
-import { openStandIns, type StandIns } from './stand-ins';
-import { ToolsScreen } from './ToolsScreen';
+import { standIns, type StandIns } from './stand-ins';
+import { openSwitches } from './switches';
+import { TITLE, ToolsScreen } from './ToolsScreen';
 
-let standIns: StandIns;
+// Set at launch, before any screen exists.
+let inUse: StandIns;
 
 export const tryOut: TryOut = {
-  title: 'Try-out tools',
-  Screen: () => createElement(ToolsScreen, { standIns }),
-  async adapt(world) {
-    standIns = await openStandIns(world);
-    return standIns.world;
+  title: TITLE,
+  Screen: () => createElement(ToolsScreen, inUse),
+  adapt(world) {
+    inUse = standIns(world, openSwitches(notebook));
+    return inUse.world;
   },
 };

@@ -5,7 +5,7 @@ export interface TryOut {
   title: string;
   Screen: ComponentType;
   /** Puts switchable stand-ins between the app and the real world. */
-  adapt(world: World): Promise<World>;
+  adapt(world: World): World;
 }
 
 /** A build made with TRY_OUT=1 takes seam.try-out.ts in place of this file. A release has no such tools. */

@@ -1,39 +1,63 @@
 import { Receipt } from '@journal/core/api/entitlements.ts';
-import type { Secrets } from '@journal/core/storage/secrets.ts';
 import { createStore, type Store } from '@journal/core/store.ts';
 import * as v from 'valibot';
 
-const NAME = 'try-out';
+const NAME = 'try-out-switches';
 
-export const PURCHASES = ['succeeds', 'cancelled', 'pending', 'fails', 'forged'] as const;
-export const RESTORES = ['receipts', 'nothing', 'fails'] as const;
-export const MODEL_OUTCOMES = ['normal', 'advice', 'error', 'empty', 'busy', 'slow', 'care'] as const;
+// Each switch's positions and their labels. The first is the ordinary one.
+export const PURCHASE_RESULTS = {
+  succeeds: 'Succeeds',
+  cancelled: 'Cancelled',
+  pending: 'Pending',
+  failed: 'Fails',
+  forged: 'Forged receipt',
+};
+export const RESTORE_RESULTS = {
+  found: 'Has this device’s purchase',
+  nothing: 'Has nothing',
+  unreachable: 'Unreachable',
+};
+export const MODEL_RESULTS = {
+  answers: 'Answers',
+  error: 'Error',
+  empty: 'Empty',
+  busy: 'Busy',
+  slow: 'Too slow',
+  care: 'Care',
+  'reply:You should relax more.': 'Gives advice',
+};
+
+function position<Name extends string>(labels: Record<Name, string>): v.GenericSchema<unknown, Name> {
+  const names = Object.keys(labels) as [Name, ...Name[]];
+  return v.fallback(v.picklist(names), names[0]);
+}
 
 const Values = v.object({
-  offline: v.optional(v.boolean(), false),
-  signInFails: v.optional(v.boolean(), false),
-  daysAhead: v.optional(v.number(), 0),
-  purchase: v.optional(v.picklist(PURCHASES), 'succeeds'),
-  restore: v.optional(v.picklist(RESTORES), 'receipts'),
-  model: v.optional(v.picklist(MODEL_OUTCOMES), 'normal'),
-  /** The test store's record of what this device bought. */
-  receipt: v.nullish(Receipt, null),
+  purchase: position(PURCHASE_RESULTS),
+  restore: position(RESTORE_RESULTS),
+  model: position(MODEL_RESULTS),
+  signInFails: v.fallback(v.boolean(), false),
+  offline: v.fallback(v.boolean(), false),
+  daysMoved: v.fallback(v.number(), 0),
+  /** What the test store remembers of this device. */
+  held: v.fallback(v.nullable(v.object({ receipt: Receipt, finished: v.boolean() })), null),
+  awaitingApproval: v.fallback(v.nullable(v.string()), null),
 });
+
 export type SwitchValues = v.InferOutput<typeof Values>;
 
 export interface Switches extends Store<SwitchValues> {
-  set(changes: Partial<SwitchValues>): Promise<void>;
+  update(changes: Partial<SwitchValues>): void;
 }
 
-/** Kept outside the journal, so that a moved date survives a relaunch and never enters a backup. */
-export async function openSwitches(secrets: Secrets): Promise<Switches> {
-  const stored = v.safeParse(v.pipe(v.string(), v.parseJson(), Values), await secrets.get(NAME));
-  const values = createStore(stored.success ? stored.output : v.parse(Values, {}));
+export function openSwitches(notebook: Pick<Storage, 'getItem' | 'setItem'>): Switches {
+  const values = createStore(v.parse(Values, JSON.parse(notebook.getItem(NAME) ?? '{}')));
   return {
-    ...values,
-    set(changes) {
+    get: values.get,
+    subscribe: values.subscribe,
+    update(changes) {
       values.set({ ...values.get(), ...changes });
-      return secrets.set(NAME, JSON.stringify(values.get()));
+      notebook.setItem(NAME, JSON.stringify(values.get()));
     },
   };
 }

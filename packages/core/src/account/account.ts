@@ -1,63 +1,81 @@
-import type { Account as User } from '../api/auth.ts';
+import { AccountDeleted, type Account as SignedInAccount } from '../api/auth.ts';
 import type { Api } from '../api/client.ts';
-import type { Entitlement } from '../api/entitlements.ts';
 import type { Settings } from '../settings/settings.ts';
+import { ignoreStorageError } from '../storage/database.ts';
 import type { Secrets } from '../storage/secrets.ts';
 import type { Store } from '../store.ts';
 import type { Clock } from '../time/clock.ts';
-import { createEntitlementCache } from './entitlement.ts';
-import { createIdentity } from './identity.ts';
-import type { Plan } from './plan.ts';
-import type { AccountWorld } from './ports.ts';
+import { createIdentity, isUnauthorized } from './identity.ts';
+import { createPremium, type Premium } from './premium.ts';
 import { createPurchases, type Purchases } from './purchases.ts';
-import { createSignIn, VERIFIER, type SignIn } from './sign-in.ts';
+import { createSignIn, type SignIn } from './sign-in.ts';
+import type { AccountWorld, Shop } from './world.ts';
 
-/** An account only ties Premium to a person. Nothing here touches the journal. */
-export interface Account {
-  readonly plan: Store<Plan>;
-  readonly user: Store<User | null>;
-  readonly subscription: Store<Entitlement | null>;
+export type { AccountWorld };
+
+export type Deletion = 'deleted' | 'revoke-with-apple' | 'signed-out' | 'unreachable';
+
+export interface Account
+  extends Pick<Premium, 'plan' | 'standing' | 'subscription'>, Omit<Purchases, 'settle'> {
+  readonly signedIn: Store<SignedInAccount | null>;
+  readonly shop: Pick<Shop, 'name' | 'manage'> | null;
   readonly signIn: SignIn;
-  readonly purchases: Purchases;
   /** Adds the account's token, or an anonymous one. */
   authorizedApi: Api;
+  /** Settles unfinished purchases and asks the server about Premium, as every launch does. */
+  recheck(): Promise<void>;
   signOut(): Promise<void>;
+  deleteAccount(): Promise<Deletion>;
   erase(): Promise<void>;
 }
 
 interface AccountParts {
   api: Api;
   clock: Clock;
-  settings: Settings;
-  secrets: Secrets;
   foreground: Store<boolean>;
   newId(): string;
+  secrets: Secrets;
+  settings: Settings;
 }
 
-export function createAccount(parts: AccountParts, world: AccountWorld): Account {
-  const { api, secrets, foreground } = parts;
-  const cache = createEntitlementCache(parts);
-  const giveUpPremium = (): Promise<void> => cache.record([], null);
-  const identity = createIdentity(api, secrets, giveUpPremium);
-  const purchases = createPurchases(api, identity, cache, world.billing);
-  const signIn = createSignIn({ ...parts, identity, recheck: purchases.recheck }, world);
+export async function openAccount(parts: AccountParts, world: AccountWorld): Promise<Account> {
+  const { api, clock, foreground, secrets, settings } = parts;
+  const identity = createIdentity(api, secrets);
+  const premium = createPremium(settings, clock, identity);
+  const { settle, ...purchases } = createPurchases({ api, identity, premium }, world.shop);
+  const signIn = createSignIn({ ...parts, identity, premium }, world);
 
-  void purchases.recheck();
-  foreground.subscribe(() => {
-    if (foreground.get() && (!cache.isFresh() || purchases.hasUnconfirmed())) void purchases.recheck();
-  });
-  world.onSignInLink(async (secret) => (await signIn.redeem(secret)) === 'signed-in');
+  // Side by side, so that a store that is slow to connect does not hold up the server's answer.
+  const recheck = async (): Promise<void> => void (await Promise.all([premium.recheck(), settle()]));
+  const quietly = (work: Promise<void>): void => void work.catch(ignoreStorageError);
+
+  identity.sessionEnded.subscribe(() => quietly(premium.forget().then(premium.recheck)));
+  foreground.subscribe(() => foreground.get() && quietly(recheck()));
+  quietly(recheck());
 
   return {
-    plan: cache.plan,
-    subscription: cache.subscription,
-    user: identity.user,
-    authorizedApi: identity.authorizedApi,
-    signOut: identity.signOut,
+    ...purchases,
+    plan: premium.plan,
+    standing: premium.standing,
+    subscription: premium.subscription,
+    signedIn: identity.account,
+    shop: world.shop,
     signIn,
-    purchases,
+    authorizedApi: identity.call,
+    recheck,
+    signOut: identity.signOut,
+
+    async deleteAccount() {
+      const call = { method: 'DELETE', path: '/auth/account', reply: AccountDeleted } as const;
+      const reply = await identity.callAsAccount(call);
+      if (reply.kind !== 'ok') return isUnauthorized(reply) ? 'signed-out' : 'unreachable';
+      await identity.signOut();
+      return reply.value.revokeWithApple ? 'revoke-with-apple' : 'deleted';
+    },
+
     async erase() {
-      await Promise.all([identity.forget(), secrets.remove(VERIFIER), giveUpPremium()]);
+      await Promise.all([identity.erase(), signIn.erase()]);
+      await premium.forget();
     },
   };
 }

@@ -1,94 +1,105 @@
 import * as v from 'valibot';
-import { SignedIn, TokenReply, type Account as User } from '../api/auth.ts';
+import { SignedIn, TokenReply, type Account } from '../api/auth.ts';
 import type { Api, ApiResult } from '../api/client.ts';
-import { createQueue } from '../queue.ts';
 import type { Secrets } from '../storage/secrets.ts';
-import { createStore, type Store } from '../store.ts';
+import { createSignal, createStore, type Signal, type Store } from '../store.ts';
+import { keptSecret } from './kept-secret.ts';
 
-const ANONYMOUS = 'anonymous-token';
-const SESSION = 'session';
+const StoredSession = v.pipe(v.string(), v.parseJson(), SignedIn);
 
-/** Who this phone is to the server: an account, or failing that an anonymous token made when first needed. */
+/** Who this device is to the server: an account, an anonymous token, or nobody yet. */
 export interface Identity {
-  readonly user: Store<User | null>;
-  authorizedApi: Api;
-  /** The token in use, without making one. */
-  token(): Promise<string | undefined>;
+  readonly account: Store<Account | null>;
+  /** Signing out, deleting the account, or the server no longer knowing the session. */
+  readonly sessionEnded: Signal<void>;
+  hasToken(): Promise<boolean>;
+  /** For a sign-in to adopt what was bought while signed out. Never mints one. */
   anonymousToken(): Promise<string | undefined>;
-  signIn(session: SignedIn): Promise<void>;
-  /** Takes effect here at once, whether or not the server can be told. */
+  /** Calls as the account, or else anonymously. */
+  call: Api;
+  /** Calls as the account alone, and gives a 401 when there is none. */
+  callAsAccount: Api;
+  begin(session: SignedIn): Promise<void>;
+  /** Works offline too: the token is forgotten here whether or not the server hears of it. */
   signOut(): Promise<void>;
-  forget(): Promise<void>;
+  erase(): Promise<void>;
 }
 
-export function createIdentity(api: Api, secrets: Secrets, onSignedOut: () => Promise<void>): Identity {
-  const user = createStore<User | null>(null);
-  const oneAtATime = createQueue();
-  let session: SignedIn | undefined;
+export const isUnauthorized = (result: ApiResult<unknown>): boolean =>
+  result.kind === 'refused' && result.status === 401;
 
-  // A keystore that cannot be read leaves the person signed out. It must not stop the practice.
-  const read = async (name: string): Promise<string | undefined> =>
-    (await secrets.get(name).catch(() => null)) ?? undefined;
+export function createIdentity(api: Api, secrets: Secrets): Identity {
+  const stored = keptSecret(secrets, 'account-session');
+  const anonymous = keptSecret(secrets, 'anonymous-token');
+  const account = createStore<Account | null>(null);
+  const sessionEnded = createSignal();
+  let minting: Promise<ApiResult<TokenReply>> | undefined;
 
-  const loaded = read(SESSION).then((stored) => {
-    const parsed = v.safeParse(v.pipe(v.string(), v.parseJson(), SignedIn), stored);
-    if (!parsed.success) return;
-    session = parsed.output;
-    user.set(session.account);
-  });
-
-  async function token(): Promise<string | undefined> {
-    await loaded;
-    return session?.token ?? read(ANONYMOUS);
+  async function session(): Promise<SignedIn | null> {
+    const read = v.safeParse(StoredSession, await stored.get());
+    return read.success ? read.output : null;
   }
 
-  const ensureToken = (): Promise<ApiResult<TokenReply>> =>
-    oneAtATime(async () => {
-      const held = await token();
-      if (held) return { kind: 'ok', value: { token: held } };
-      const minted = await api({ method: 'POST', path: '/auth/anonymous', reply: TokenReply });
-      if (minted.kind === 'ok') await secrets.set(ANONYMOUS, minted.value.token).catch(() => undefined);
-      return minted;
-    });
+  async function endSession(): Promise<void> {
+    await stored.set(null);
+    account.set(null);
+    sessionEnded.emit();
+  }
+
+  async function mint(): Promise<ApiResult<TokenReply>> {
+    const minted = await api({ method: 'POST', path: '/auth/anonymous', reply: TokenReply });
+    if (minted.kind === 'ok') await anonymous.set(minted.value.token);
+    minting = undefined;
+    return minted;
+  }
+
+  const callAsAccount: Api = async (call) => {
+    const token = (await session())?.token;
+    if (!token) return { kind: 'refused', status: 401, error: 'unauthorized' };
+    const result = await api({ ...call, token });
+    if (isUnauthorized(result) && (await session())?.token === token) await endSession();
+    return result;
+  };
+
+  const callAnonymously: Api = async (call) => {
+    const token = await anonymous.get();
+    const result = token ? await api({ ...call, token }) : null;
+    if (result && !isUnauthorized(result)) return result;
+    // Shared, since a second token would orphan whatever was bought with the first.
+    const minted = await (minting ??= mint());
+    return minted.kind === 'ok' ? api({ ...call, token: minted.value.token }) : minted;
+  };
 
   async function signOut(): Promise<void> {
-    await loaded;
-    if (!session) return;
-    void api({ method: 'POST', path: '/auth/signout', token: session.token, reply: v.unknown() });
-    await secrets.remove(SESSION);
-    session = undefined;
-    user.set(null);
-    await onSignedOut();
+    const token = (await session())?.token;
+    if (!token) return;
+    await endSession();
+    void api({ method: 'POST', path: '/auth/signout', reply: v.unknown(), token });
   }
 
-  async function discard(refused: string): Promise<void> {
-    if (session?.token === refused) await signOut();
-    else if ((await read(ANONYMOUS)) === refused) await secrets.remove(ANONYMOUS);
-  }
+  void session().then((found) => found && account.set(found.account));
 
   return {
-    user,
-    token,
-    anonymousToken: () => read(ANONYMOUS),
+    account,
+    sessionEnded,
+    callAsAccount,
     signOut,
-    async authorizedApi(call) {
-      for (let retried = false; ; retried = true) {
-        const held = await ensureToken();
-        if (held.kind !== 'ok') return held;
-        const result = await api({ ...call, token: held.value.token });
-        if (retried || result.kind !== 'refused' || result.status !== 401) return result;
-        await discard(held.value.token);
-      }
+    hasToken: async () => Boolean((await session()) ?? (await anonymous.get())),
+    anonymousToken: async () => (await anonymous.get()) ?? undefined,
+    async call(call) {
+      const result = await callAsAccount(call);
+      return isUnauthorized(result) ? callAnonymously(call) : result;
     },
-    async signIn(signedIn) {
-      await loaded;
-      await secrets.set(SESSION, JSON.stringify(signedIn));
-      session = signedIn;
-      user.set(signedIn.account);
+    async begin(signedIn) {
+      await stored.set(JSON.stringify(signedIn));
+      account.set(signedIn.account);
     },
-    async forget() {
+    async erase() {
+      const token = await anonymous.get();
+      await anonymous.set(null);
+      // Nobody could reach an anonymous token's records again, so the server is told to drop them.
+      if (token) void api({ method: 'DELETE', path: '/auth/account', reply: v.unknown(), token });
       await signOut();
-      await secrets.remove(ANONYMOUS);
     },
   };
 }

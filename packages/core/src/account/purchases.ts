@@ -1,121 +1,93 @@
 import type { Api } from '../api/client.ts';
 import { EntitlementsReply, MAX_RESTORED_RECEIPTS, ProductsReply, VerifyReply } from '../api/entitlements.ts';
-import type { EntitlementCache } from './entitlement.ts';
-import type { Identity } from './identity.ts';
-import type { Billing, Purchase, StorePlan } from './ports.ts';
+import { ignoreStorageError } from '../storage/database.ts';
+import { isUnauthorized, type Identity } from './identity.ts';
+import type { Premium } from './premium.ts';
+import type { Offer, Purchase, Sale, Shop } from './world.ts';
 
-export type Offer =
-  | { kind: 'plans'; plans: StorePlan[]; quotas: ProductsReply['quotas'] }
-  | { kind: 'no-store' | 'unreachable' };
-
-/** `unconfirmed`: the store took the payment, and the server will be asked again. */
-export type BuyResult =
-  'premium' | 'cancelled' | 'pending' | 'already-owned' | 'unconfirmed' | 'refused' | 'failed';
-export type RestoreResult = 'restored' | 'none' | 'needs-sign-in' | 'unreachable';
-
-export interface Purchases {
-  offer(): Promise<Offer>;
-  buy(planId: string): Promise<BuyResult>;
-  restore(): Promise<RestoreResult>;
-  /** Opens the store's own page. False where there is none to open. */
-  manage(): Promise<boolean>;
-  /** Someone who has never had a token causes no request. */
-  recheck(): Promise<void>;
+export interface Catalogue {
+  /** Null when the server could not be reached. */
+  quotas: ProductsReply['quotas'] | null;
+  offers: [Offer, ...Offer[]] | 'no-shop' | 'unreachable';
 }
 
-export function createPurchases(
-  api: Api,
-  identity: Identity,
-  cache: EntitlementCache,
-  billing: Billing | null,
-): Purchases & { hasUnconfirmed(): boolean } {
-  const { authorizedApi } = identity;
-  const userId = (): string | null => identity.user.get()?.id ?? null;
-  const unconfirmed = new Set<Purchase>();
+type Verdict = 'premium' | 'pending' | 'ended' | 'rejected' | 'owned-elsewhere' | 'unverified';
+export type BuyOutcome = Verdict | Exclude<Sale, Purchase>;
+export type RestoreOutcome = 'restored' | 'nothing' | 'sign-in' | 'cancelled' | 'unreachable';
 
-  async function verify(purchase: Purchase): Promise<BuyResult> {
-    unconfirmed.delete(purchase);
-    const body = purchase.receipt;
-    const result = await authorizedApi({
+export interface Purchases {
+  catalogue(): Promise<Catalogue>;
+  buy(id: string): Promise<BuyOutcome>;
+  restore(): Promise<RestoreOutcome>;
+  /** Shows the server whatever is paid for and not yet finished. */
+  settle(): Promise<void>;
+}
+
+interface PurchaseParts {
+  api: Api;
+  identity: Identity;
+  premium: Premium;
+}
+
+export function createPurchases({ api, identity, premium }: PurchaseParts, shop: Shop | null): Purchases {
+  /** Finishes only what the server has dealt with, so that the store brings back the rest or refunds it. */
+  async function verify(purchase: Purchase): Promise<Verdict> {
+    const reply = await identity.call({
       method: 'POST',
       path: '/entitlements/verify',
-      body,
+      body: purchase.receipt,
       reply: VerifyReply,
     });
-    // A failure here does no harm: the store offers the purchase again, and verifying is repeatable.
-    const finish = (): Promise<void> => purchase.finish().catch(() => undefined);
-    if (result.kind === 'ok') {
-      await cache.record(result.value.entitlements, userId());
-      if (result.value.receipt === 'pending') return 'pending';
-      await finish();
-      return result.value.entitlements.length > 0 ? 'premium' : 'refused';
+    if (reply.kind === 'unreachable') return 'unverified';
+    if (reply.kind === 'refused') {
+      if (reply.error !== 'owned-elsewhere') return reply.status === 400 ? 'rejected' : 'unverified';
+      await purchase.finish();
+      return 'owned-elsewhere';
     }
-    const error = result.kind === 'refused' && result.error;
-    if (error === 'invalid-receipt') return 'refused';
-    if (error === 'owned-elsewhere') {
-      await finish();
-      return 'already-owned';
-    }
-    unconfirmed.add(purchase);
-    return 'unconfirmed';
+    await premium.record(reply.value);
+    const { receipt } = reply.value;
+    if (receipt !== 'pending') await purchase.finish();
+    return receipt === 'active' ? 'premium' : receipt;
   }
 
-  billing?.watch((purchase) => void verify(purchase));
+  shop?.watch((purchase) => void verify(purchase).catch(ignoreStorageError));
 
   return {
-    hasUnconfirmed: () => unconfirmed.size > 0,
-
-    async offer() {
-      if (!billing) return { kind: 'no-store' };
+    async catalogue() {
       const listed = await api({ method: 'GET', path: '/entitlements/products', reply: ProductsReply });
-      if (listed.kind !== 'ok') return { kind: 'unreachable' };
-      const ids = listed.value.products.map(({ id }) => id);
-      const priced = await billing.plans(ids).catch(() => []);
-      const plans = ids.flatMap((id) => priced.find((plan) => plan.id === id) ?? []);
-      return plans.length > 0
-        ? { kind: 'plans', plans, quotas: listed.value.quotas }
-        : { kind: 'unreachable' };
+      if (listed.kind !== 'ok') return { quotas: null, offers: shop ? 'unreachable' : 'no-shop' };
+      const { quotas, products } = listed.value;
+      if (!shop) return { quotas, offers: 'no-shop' };
+      const offers = await shop.offers(products.map(({ id }) => id));
+      const [first, ...rest] = offers === 'unreachable' ? [] : offers;
+      return { quotas, offers: first ? [first, ...rest] : 'unreachable' };
     },
 
-    async buy(planId) {
-      const bought = (await billing?.buy(planId)) ?? { kind: 'failed' };
-      return bought.kind === 'bought' ? verify(bought.purchase) : bought.kind;
+    async buy(id) {
+      const sale = (await shop?.buy(id)) ?? 'failed';
+      return typeof sale === 'string' ? sale : verify(sale);
     },
 
     async restore() {
-      await identity.token();
-      if (!identity.user.get()) return 'needs-sign-in';
-      // Without the store, the account may still hold Premium from another phone.
-      const receipts = billing ? await billing.receipts().catch(() => null) : [];
-      const body = { receipts: receipts?.slice(0, MAX_RESTORED_RECEIPTS) ?? [] };
-      const result = await authorizedApi({
+      if (!identity.account.get()) return 'sign-in';
+      const found = (await shop?.receipts()) ?? [];
+      if (found === 'cancelled') return found;
+      // The account may hold Premium even while this device's store is silent.
+      const receipts = found === 'unreachable' ? [] : found.slice(0, MAX_RESTORED_RECEIPTS);
+      const reply = await identity.callAsAccount({
         method: 'POST',
         path: '/entitlements/restore',
-        body,
+        body: { receipts },
         reply: EntitlementsReply,
       });
-      if (!identity.user.get()) return 'needs-sign-in';
-      if (result.kind !== 'ok') return 'unreachable';
-      await cache.record(result.value.entitlements, userId());
-      if (result.value.entitlements.length > 0) return 'restored';
-      return receipts ? 'none' : 'unreachable';
+      if (reply.kind !== 'ok') return isUnauthorized(reply) ? 'sign-in' : 'unreachable';
+      await premium.record(reply.value);
+      if (reply.value.entitlements.length > 0) return 'restored';
+      return found === 'unreachable' ? found : 'nothing';
     },
 
-    manage: async () =>
-      billing?.manage(cache.subscription.get()?.productId ?? null).then(
-        () => true,
-        () => false,
-      ) ?? false,
-
-    async recheck() {
-      for (const purchase of [...unconfirmed]) await verify(purchase);
-      if (!(await identity.token())) return;
-      const version = cache.version();
-      const asking = userId();
-      const result = await authorizedApi({ method: 'GET', path: '/entitlements', reply: EntitlementsReply });
-      if (result.kind === 'ok' && version === cache.version() && asking === userId()) {
-        await cache.record(result.value.entitlements, asking);
-      }
+    async settle() {
+      for (const purchase of (await shop?.unfinished()) ?? []) await verify(purchase);
     },
   };
 }

@@ -1,34 +1,17 @@
-import type { AccountWorld, Billing, Bought, Purchase } from '../account/ports.ts';
-import type { Receipt } from '../api/entitlements.ts';
+import type { AccountWorld } from '../account/world.ts';
 
 export interface TestAccountWorld extends AccountWorld {
-  billing: Billing;
-  /** What the store answers to the next Buy. */
-  nextBuy: Bought;
-  /** What the store lists for a Restore. */
-  owned: Receipt[];
-  /** A purchase that the store sends by itself. */
-  deliver(purchase: Purchase): void;
-  openLink(secret: string): Promise<boolean>;
+  /** Opens the app with this address, and says whether that signed in. */
+  openLink(url: string): Promise<boolean>;
 }
 
-export function testAccountWorld(): TestAccountWorld {
+/** A device with no store and no Apple sign-in, unless they are given. */
+export function testAccountWorld(given: Partial<AccountWorld> = {}): TestAccountWorld {
   const world: TestAccountWorld = {
-    nextBuy: { kind: 'cancelled' },
-    owned: [],
-    deliver: () => undefined,
+    shop: given.shop ?? null,
+    askApple: given.askApple ?? null,
+    watchLinks: (open) => void (world.openLink = open),
     openLink: async () => false,
-    billing: {
-      plans: async (ids) =>
-        ids.map((id) => ({ id, price: '€4', period: id.includes('year') ? 'year' : 'month' })),
-      buy: async () => world.nextBuy,
-      watch: (listener) => void (world.deliver = listener),
-      receipts: async () => world.owned,
-      manage: async () => undefined,
-    },
-    appleSignIn: null,
-    sha256: async (text) => process.getBuiltinModule('node:crypto').hash('sha256', text),
-    onSignInLink: (listener) => void (world.openLink = listener),
   };
   return world;
 }

@@ -1,128 +1,61 @@
-import type { SignInProblem } from '@journal/core/account/sign-in.ts';
-import { SIGN_IN_CODE_LENGTH, SIGN_IN_MINUTES } from '@journal/core/api/auth.ts';
+import { RESTORE_MESSAGES } from '@journal/core/account/messages.ts';
+import type { RestoreOutcome } from '@journal/core/account/purchases.ts';
 import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useCore, useStore } from '../../core-context';
 import type { RouteProps } from '../../navigation/routes';
-import { useRestore } from '../../parts/use-restore';
+import { useOutcome } from '../../parts/use-outcome';
 import { Button } from '../../ui/Button';
-import { Field } from '../../ui/Field';
 import { Heading } from '../../ui/Heading';
 import { Notice } from '../../ui/Notice';
-import { BackButton, Screen } from '../../ui/Screen';
+import { CornerRings } from '../../ui/Rings';
+import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { AppleButton } from './AppleButton';
-import { PROBLEMS } from './problems';
-
-interface StepProps {
-  thenRestore: boolean;
-  onLeave(): void;
-}
+import { AddressStep } from './AddressStep';
+import { CodeStep } from './CodeStep';
 
 export function SignInScreen({ navigation, route }: RouteProps<'SignIn'>): ReactElement {
-  const signedIn = useStore(useCore().account.user, (user) => user !== null);
-  const Step = signedIn ? SignedIn : SignInForm;
-  return <Step thenRestore={route.params?.thenRestore ?? false} onLeave={navigation.goBack} />;
-}
+  const signedIn = useStore(useCore().account.signedIn);
+  const toRestore = route.params?.thenRestore ?? false;
+  const [address, setAddress] = useState('');
+  const [mailed, setMailed] = useState(false);
 
-function SignInForm({ thenRestore, onLeave }: StepProps): ReactElement {
-  const { signIn } = useCore().account;
-  const [email, setEmail] = useState('');
-  const [code, setCode] = useState('');
-  const [sent, setSent] = useState(false);
-  const [working, setWorking] = useState(false);
-  const [problem, setProblem] = useState<SignInProblem | null>(null);
-
-  async function run(step: () => Promise<SignInProblem | 'sent' | 'signed-in' | 'cancelled'>): Promise<void> {
-    if (working) return;
-    setWorking(true);
-    setProblem(null);
-    const result = await step().catch(() => 'unreachable' as const);
-    setWorking(false);
-    if (result === 'sent') setSent(true);
-    else if (result !== 'signed-in' && result !== 'cancelled') setProblem(result);
-  }
-
-  const sendEmail = (): Promise<void> => run(() => signIn.sendEmail(email));
-  const digits = code.replace(/\D/g, '');
-  const redeem = (): Promise<void> =>
-    run(async () => (digits.length === SIGN_IN_CODE_LENGTH ? signIn.redeem(digits) : 'wrong-code'));
-  const inField = problem === 'bad-email' || problem === 'wrong-code' || problem === 'expired';
-  const error = inField ? PROBLEMS[problem] : null;
-  const notice = problem && !inField && <Notice alert message={PROBLEMS[problem]} />;
-
-  function changeAddress(): void {
-    setSent(false);
-    setProblem(null);
-  }
-
-  if (sent) {
-    return (
-      <Screen
-        header={<BackButton onPress={changeAddress} />}
-        footer={<Button label="Sign in" disabled={working} onPress={redeem} />}
-      >
-        <Heading>Look in your email</Heading>
-        <Text tone="soft">
-          A link and a code are on their way to {email.trim()}. Open the link on this device, or type the
-          code. Both last {SIGN_IN_MINUTES} minutes.
-        </Text>
-        <Field
-          key="code"
-          label={`${SIGN_IN_CODE_LENGTH}-digit code`}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          value={code}
-          onChangeText={setCode}
-          onSubmitEditing={redeem}
-          error={error}
-        />
-        {notice}
-        <Button kind="link" label="Send another email" disabled={working} onPress={sendEmail} />
-      </Screen>
-    );
-  }
+  // A link can finish the sign-in at any moment, so the step follows the account and not a button.
+  if (signedIn) return <SignedIn toRestore={toRestore} onDone={navigation.goBack} />;
+  if (mailed) return <CodeStep address={address} onBack={() => setMailed(false)} />;
   return (
-    <Screen
-      header={<BackButton onPress={onLeave} />}
-      footer={
-        <>
-          <Button label="Email me a link" disabled={working} onPress={sendEmail} />
-          {signIn.offersApple && <AppleButton onPress={() => void run(signIn.withApple)} />}
-        </>
-      }
-    >
-      <Heading>{thenRestore ? 'Sign in to restore Premium' : 'Sign in'}</Heading>
-      <Text tone="soft">
-        An account carries Premium to your other devices, and nothing else. Your journal stays on this phone,
-        and your address is kept only as a fingerprint that cannot be read back.
-      </Text>
-      <Field
-        key="email"
-        label="Email address"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        value={email}
-        onChangeText={setEmail}
-        onSubmitEditing={sendEmail}
-        error={error}
-      />
-      {notice}
-    </Screen>
+    <AddressStep
+      toRestore={toRestore}
+      address={address}
+      onChange={setAddress}
+      onMailed={() => setMailed(true)}
+      onBack={navigation.goBack}
+    />
   );
 }
 
-function SignedIn({ thenRestore, onLeave }: StepProps): ReactElement {
-  const { restore, message } = useRestore();
+function SignedIn({ toRestore, onDone }: { toRestore: boolean; onDone(): void }): ReactElement {
+  const { account, lock } = useCore();
+  const locked = useStore(lock.locked);
+  const { busy, result, run } = useOutcome<RestoreOutcome>();
+  // The store may ask for a password, which should not appear over the lock screen.
+  const due = toRestore && !locked && result === null;
   useEffect(() => {
-    if (thenRestore) void restore();
-  }, [thenRestore, restore]);
+    if (due) run(account.restore);
+  }, [due, run, account]);
+
+  const message = busy ? 'Looking for your purchases.' : result && RESTORE_MESSAGES[result];
   return (
-    <Screen header={<BackButton onPress={onLeave} />} footer={<Button label="Done" onPress={onLeave} />}>
+    <Screen backdrop={<CornerRings />} header={<View />} footer={<Button label="Done" onPress={onDone} />}>
       <Heading>You are signed in</Heading>
-      <Text tone="soft">Premium follows this account to any device where you sign in.</Text>
-      {message && <Notice alert message={message} />}
+      <Text tone="soft">Premium follows this account to your other devices. Your journal stays here.</Text>
+      {!!message && (
+        <Notice alert message={message}>
+          {result === 'unreachable' && (
+            <Button kind="quiet" label="Retry" onPress={() => run(account.restore)} />
+          )}
+        </Notice>
+      )}
     </Screen>
   );
 }

@@ -1,3 +1,0 @@
-import type { AccountWorld } from '@journal/core/account/ports.ts';
-
-export const appleSignIn: AccountWorld['appleSignIn'] = null;
