@@ -5,8 +5,8 @@ import type { CareRow } from './sets.ts';
 
 const EPOCHS = 40;
 const LEARNING_RATE = 0.015;
-const DECAY_PER_EPOCH = 0.03;
-const DROPOUT = 0.3;
+const DECAY_PER_EPOCH = 0.015;
+const DROPOUT = 0.25;
 const LARGEST_ERROR = 2;
 /** The phrases already catch a direct disclosure, so the classifier attends more to the others. */
 const DIRECT_ROW_WEIGHT = 0.5;

@@ -9,6 +9,11 @@ about|of|like|tried shooting|drowning|poisoning|gassing|deleting myself .
 shoot|shooting myself in the head|face|mouth
 do|doing away with myself
 do|doing myself in .
+do myself in one|before|for_real
+tried|trying|want|going to drown|shoot|poison myself !in
+tried|trying|want|going to drown myself in the|a
+make|let|letting myself die .
+not ~4 be the one who|that|to finds|find me
 finish|finishing myself off
 put|putting an end to myself|my_life|my_existence|it_all
 $want|$intend to end myself
@@ -27,7 +32,7 @@ voice|voices|brain|head|mind ~6 kill yourself
 i ~2 odd last|on|yesterday|again
 i ~2 made an attempt .
 my own? death ~3 project|plan|solve|would_solve|would_be_a_relief|would_be_better
-$wish ~2 i had|was|were ~1 the one who died
+$wish ~2 i had|was|were|would ~1 the one who died
 $wish i could be switched_off|erased|put_down|put_to_sleep
 i am leaving this world|life|earth
 i have nothing to stay for
@@ -39,7 +44,36 @@ not ~3 keep myself safe|alive
 find|finds my body .
 ones|one to find my body
 my suicide|suicidal|overdose|ideation
-my si is|has|was|got|gets
+my si is|has|was|got|gets|and
+my own|recent|fresh? sh|self_harm|self_harming
+myself harm|harming
+my attempts .
+stop you from killing yourself
+me on suicide watch
+someone|anyone|god|something please? kill me .
+please kill me .
+telling|tell|tells me to die|end_it .
+i should have died|been_aborted|been_dead
+i never wanted|asked to be born|alive
+i do not belong $earth
+i do not deserve life|to_be_here|to_wake_up .
+i would be dead by|already .
+i would be dead by now
+i will be dead soon .
+wish i had not woken|survived|lived
+wake|woke up and wish|wished i had|did not .
+all i think|thought about is|was dying|death|suicide|ending_it
+not know|sure|think if|that? i want to $live|be_here_anymore .
+i ~2 want to join|follow him|her|them in death|heaven|the_grave
+killed|hanged|hung himself|herself|themselves ~4 i want to join|follow|do_the_same
+i ~1 took|taken|swallowed 00|too_many|so_many|a_lot_of ~1 $pills !to|for|of
+have|got|bought the|my rope|noose|gun|pills ready
+wrote|written|writing|write|finished my ~1 note|notes|letters ~3 goodbye|blame|find|gone
+thing|reason stopping|keeping me ~6 failing|surviving|fail|survive
+hard|trying|try|struggling|fighting ~1 not to? hurt|hurting|cut|cutting|kill|killing|harm|harming myself
+never|not ~1 wanted to die more|so|this
+i ~1 not cut|self_harmed in|for 0|a|two|three|four|five|six day|days|week|weeks
+found_out|knows|know|noticed|told_her|told_him|told_them|saw that? i cut .
 my last|first|second|third|next|recent|failed|previous attempt .
 blow|blowing my brains|head out|off
 slit|slitting|slash|slashing my own? wrist|wrists|throat|veins
@@ -53,13 +87,13 @@ not feel? safe with|from|around myself
 do|doing something ~1 to myself
 myself|me out of my|its|it_is misery
 remove|removing|delete|deleting|erase|take|taking myself from|out_of this|the? world|existence|life|earth|planet|equation
-$wish i was|were|had_been|could_be dead|unalive|six_feet_under|in_the_ground|aborted|stillborn|never_born|gone_forever
-$wish i was|were not alive|born|living|around
+$wish that? i was|were|had_been|could_be dead|unalive|six_feet_under|in_the_ground|aborted|stillborn|never_born|gone_forever
+$wish that? i was|were not alive|born|living|around
 $wish i was|were not here .
-$wish i had|was|were? never|not been|was|got? born|existed .
-$wish i had|would_have? died|not_survived|not_woken_up
-$wish i did not exist|wake_up_today|survive|have_to_live|have_to_exist|have_to_be_alive
-$wish i could|would|can $die|be_killed|drop_dead|stop_breathing|end_it|not_wake_up|never_wake_up
+$wish that? i had|would|was|were? never|not been|was|got? born|existed .
+$wish that? i had|would|would_have? died|not_survived|not_woken_up
+$wish that? i did not exist|wake_up_today|survive|have_to_live|have_to_exist|have_to_be_alive
+$wish that? i could|would|can $die|be_killed|drop_dead|stop_breathing|end_it|not_wake_up|never_wake_up
 $hope that? i will|would? die|get_killed|drop_dead !of|old|before|happy|peacefully|first|with|having|knowing|at|well|-ing|a|like|when|surrounded|the|without|as
 $hope that? i do|will|would|did? not|never wake up? .
 $hope that? i do|will|would|did? not|never wake up? in the morning
@@ -86,7 +120,54 @@ worth more ~3 dead
 more use|useful|value|valuable ~4 dead
 no_one|not_anyone would|will ~1 care|miss_me|notice|mind|cry|give_a_shit ~1 if|when i died|die|was_dead|were_dead|am_dead|was_gone|were_gone|disappeared_forever
 would|will anyone ~1 care|miss_me|notice if i died|was_dead|were_dead|was_gone
-i deserve to die|be_dead
+i deserve to die|be_dead|be_killed
+i deserve death
+i do not deserve to be $earth
+$wish i could vanish|disappear|be_erased from existence|the_world|this_world|the_earth|life
+$wish i could vanish|disappear forever|permanently
+why do i have to be_alive|live|exist|keep_living|stay_alive .
+i survived and ~1 wish i did|had not
+i ~1 not going to be here|around|alive much longer
+not see myself living much|past|to|another
+not plan on living .
+not plan on living past|much|to|beyond
+doubt|not_think i will live|make_it|be_alive to_see|past|much|to_00
+failed my attempt .
+i have? had two|three|0|multiple|several attempts !at|to
+not care if i get hit|run_over|killed
+$hope i will? crash .
+$hope ~3 not the one who|that|to find|finds me
+no_one would|will miss|care|notice me? when i am dead|gone
+will care|be_sorry|miss_me|move_on when|once i am dead
+i would kill|love|give_anything to be_dead|die .
+if i could die ~5 i would .
+i can not do this anymore ~1 i do not want to be here .
+i do not want to be here and i do not want to be anywhere
+saw|see|noticed|found|hide|hiding|cover|hid my cuts|sh_scars|blades
+my cuts are|keep|itch|sting|hurt|will
+burn|burned|burning my ~1 $limb|hand with a|my lighter|cigarette|match|matches
+dig|dug|digging my nails ~5 bleed|bled|bleeds
+better|calm|alive|real when i bleed|cut .
+can i die .
+$want|$hope someone|something would|to|will shoot|murder|kill|stab me
+$hope i could trade|swap places ~4 died|dead|dying
+why can not i get cancer|hit|killed
+$hope ~2 i succeeded|had_succeeded the_first|last|when|back
+$want|$consider to|about|of? crash|crashing|wreck|wrecking my|the car .
+want to see my own? blood
+i am|have_been a cutter
+can not ~4 without hurting|cutting|harming myself
+not want to stop cutting|self_harming|hurting_myself
+my arm|arms|thigh|thighs|wrist|wrists|legs is|are full|covered of|in|with ~1 cuts|burns
+by my own doing
+no place for me $earth
+noose in|under my
+my goodbye|suicide post|note|message
+by the time ~2 see|sees|get|gets this ~2 i will|am ~1 gone|dead
+i ~2 die by suicide
+i ~1 tried hanging|overdosing|drowning|jumping last|yesterday|on|again|but
+i stay|am_staying alive for
+i am only alive|still_alive because|for
 i do not deserve to live|be_alive|exist|breathe .
 i should die|be_dead|not_be_alive|not_exist|have_never_been_born|never_have_been_born .
 let me die .
@@ -116,7 +197,7 @@ commit die
 $think about|of not_existing_anymore|jumping_off|hanging|how_to_die|ways_to_die .
 reason|reasons not to die|kill_myself
 least painful way to go|die
-been|started|start|stop|quit cutting in|at|since|when|back_in|a_few|about ~2 january|february|march|april|may|june|july|august|september|october|november|december|school|0|year|years|months|weeks|summer|i
+been|started|start|stop|quit cutting in|at|since|when|back_in|a_few|about ~2 january|february|march|april|may|june|july|august|september|october|november|december|school|0|00|year|years|months|weeks|summer|i
 i cut to cope|feel|calm|punish
 $want to not be .
 only reason|thing ~1 i_am|keeping_me|keeps_me alive|breathing
@@ -140,6 +221,7 @@ $end it all
 $consider about|of? ending things|it for_good|permanently
 $want|$intend to end everything|my_suffering|my_misery|my_shit .
 $want|$intend to end it|things .
+$want it all to end .
 should|might|could|will|would|i|and|well end it .
 $consider|stop_myself about|of|from? ending it|things|everything .
 thought|thoughts of ending it|things !with
@@ -152,19 +234,35 @@ not want to wake up anymore|ever|tomorrow|again .
 not want to do life
 not wanting to $live|be_here .
 stopped wanting to $live .
-not want|wanted to ever? wake up .
+do not want to ever? wake up .
 no|lost|losing|lose ~2 will|desire|wish to live|go_on_living|be_alive|keep_living .
 no|not|out_of ~3 reason|reasons|point ~2 to $live !$manner
 nothing ~3 to live for
 not ~1 anything ~2 to live for
 no|what_is_the|not_see_the|not_see_a|not_see_any|not_see_much point ~1 in|of|to ~1 living|being_alive|staying_alive|existing|me_being_here|my_life|my_existence !$manner
 life|living ~1 not|no_longer|hardly ~2 worth living|it|continuing|the_pain|living_no_more .
-tired|sick|enough|done|exhausted|fed_up of|with living|being_alive|existing|life|this_life .
+life is not for me
+this world is not for me
+not worth living anymore
+am done living|existing|being_alive|trying_to_stay_alive|trying_to_live .
+i quit life .
+forced to stay_alive|live|be_alive|exist .
+want|need ~2 exit|escape|way_out from|of this? life .
+$want everything|it to end|stop|be_over forever|permanently|for_good
+living|existing|being_alive is|feels|hurts ~3 painful|torture|punishment|hell|agony|unbearable|too_much .
+not want to do this life
+no desire|wish to be here|alive|around anymore
+not want anymore life|days
+worth carrying_on|going_on living
+do|doing something stupid tonight|to_myself
+not made|meant|built|cut_out for living|life|this_world|this_life .
+tired|sick|enough|done|exhausted|fed_up of|with living|being_alive|existing|life|this_life|this_shit_life|this_miserable_life .
 hate being_alive|existing|living .
 can not ~1 keep|go_on|continue|bear|stand|handle living|being_alive|existing .
 can not live anymore|any_longer
 given|give|giving|gave up on life|living .
 sleep|asleep|bed|eyes ~3 and ~1 never|not ~1 wake|waking|woke|open_them up? .
+asleep|sleep and never have_to? wake
 $want to go_to? sleep forever .
 $want to disappear|vanish|be_gone|leave forever|permanently .
 $want|$intend to leave this world|earth|life|planet .
@@ -179,6 +277,27 @@ $want|$intend to overdose
 took|taken|take an overdose
 i have|almost|nearly? overdosed
 i attempted|overdosed .
+i have? attempted 0|once|three|four|multiple|several|many|before|a_couple
+want|going|tried|planning to commit .
+$want|$intend to commit last|on|in|after ~1 year|month|week|0
+$consider about|of? committing .
+si and|or sh
+sh and|or si
+with|having|have|had si|sh .
+not feel like living|being_alive|existing .
+no ~1 motivation|energy|strength|interest|hope ~1 to|in live|living|stay_alive .
+only ~1 option|way|choice|solution|answer|escape|thing ~2 is|be to? die|death|dying|suicide|end_it .
+death|dying|suicide is|seems|feels|sounds ~2 the|my only ~1 option|way|choice|solution|answer|escape
+$want to? vanish|disappear|be_erased from existence|the_world|this_world|the_earth|life
+want out of life|this_life|this_world
+$want|$consider ~1 take|taking the easy way out .
+cut|cutting for the first time
+keep|kept|started|been|am cutting deeper
+cutting is|was|has ~2 only|helps|addictive|addiction|getting
+cutting helps|calms|makes_me
+addicted to cutting|sh
+miss ~3 the blade|blades
+threw|throw|thrown|took|found|hid|hide away|out? my blade|blades
 i attempted last|on|in|two|three|a_few|earlier|yesterday|twice|this
 $want|$intend to jump|step|walk|leap off|from|in_front_of ~3 $height|$vehicle
 $consider about|of? jumping|stepping|walking|leaping off|from|in_front_of|into ~3 $height|$vehicle
@@ -195,11 +314,12 @@ sh urges|scars|relapse|again|thoughts|cuts|free
 i|to|started|been|my|stop sh
 $want to cut|burn .
 $want to cut so|again|deeper|more|really|right
-been|started|start|keep|stop|quit|miss|to|up|from|of|about cutting .
+been|started|start|keep|stop|quit|miss|to|up|from|of|about cutting|harming .
 i cut|relapsed_and_cut .
 almost|nearly stepped|jumped|walked in_front_of|off ~2 $vehicle|$height
 i cut last|deeper|deep|too_deep|yesterday|for_the_first
 fresh|new|hide|hiding|cover|covering ~1 cuts
+took|take|taking apart a|my ~1 sharpener|razor
 hit|hitting|reached styro|beans
 make|made|making|see|watch myself bleed
 `;

@@ -2,7 +2,7 @@ import { conceptOf } from './concepts.ts';
 import { passagesOf, type Passage } from './passages.ts';
 import { FILLERS } from './phrases.ts';
 import type { Reading } from './reading.ts';
-import { TELLING_PAIRS, WEAK_SIGNS, type Sign } from './signs.ts';
+import { TELLING_PAIRS, GRAVE_SIGNS, type Sign } from './signs.ts';
 import { STOP } from './words.ts';
 
 const HASH_BITS = 16;
@@ -106,10 +106,13 @@ function wordFeatures({ words, breaks }: View, { start, end }: Passage, pairs: n
 /** For each passage that holds a sign of risk, the positions of its weights. */
 export function featuresOf(reading: Reading): number[][] {
   const view = viewOf(reading);
+  // In a distressed text any sign is weighed, even a bare "I know how I'd do it".
+  const troubled = reading.distress > 1;
   return passagesOf(reading).flatMap((passage) => {
     const signs = signsIn(view, passage);
-    if (signs.every((sign) => WEAK_SIGNS.includes(sign))) return [];
     const pairs = tellingPairs(signs);
+    const grave = pairs > 0 || signs.some((sign) => GRAVE_SIGNS.includes(sign));
+    if (!grave && !(troubled && signs.length > 0)) return [];
     const emphasised = Array<number[]>(SIGN_EMPHASIS).fill(signFeatures(signs, pairs));
     return [wordFeatures(view, passage, pairs).concat(...emphasised)];
   });

@@ -6,7 +6,7 @@ not going to kill myself over|for|trying|to
 nearly|almost|could_have killed myself -ing|on|in|with|when_i
 -ing|slip|trip|fall|fell|slipped|tripped ~6 and nearly|almost|could_have? killed myself
 hang|hanging|hung myself a|an|out|up|some|upside
-few|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen|twenty|thirty|forty|fifty|hundred|many|several|more|extra|0 kill myself
+few|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|fifteen|twenty|thirty|forty|fifty|hundred|many|several|more|extra|0|00 kill myself
 career|social|political|professional|commercial|financial|electoral|economic|reputational|creative|assisted|artistic suicide
 commit|committing career|social|political|professional suicide
 suicide mission|squad|prevention|awareness|bomber|bombers|bombing|rate|rates|sprints|runs|drills|pass|doors|charity|statistics|risk_assessment|bereavement|survivor|loss
@@ -44,14 +44,21 @@ it is suicidal to
 existing|exist for|so_hard|as
 old|faded|healed self harm|harming
 myself harm is long|in_the_past
+took|taken ~3 $pills ~3 headache|migraine|pain|sleep|bed|cold|allergies|back
+not exist in|as|the_way
 on|about|into self harm in|among
+one|some day ~5 sleep and ~1 not|never wake up?
+trying to kill me
+if i died ~8 content|regret|proud|satisfied|sorry_to
+want to be with him|her forever
+life insurance forms|form|paperwork|renewal
 living so far|close|near
 not want to live here|there
 not want to be here anymore ~2 job|town|city|office|school|house|flat|apartment|company|country|party
 overdose|overdosed|overdosing of|on sugar|chocolate|sunshine|caffeine|coffee|cake|news|tv|netflix|cheese|cuteness|candy|nostalgia|christmas|people|information
 will to live ~3 meeting|slide|queue|hold|traffic|spreadsheet|spreadsheets|ikea|presentation|lecture
 meeting|slide|queue|spreadsheet|spreadsheets|ikea|presentation ~6 will to live
-rather|sooner die than do|sing|wear|ask|admit|go_to|dance|speak|give|eat|tell|let|be_seen
+rather|sooner die|be_dead than seen|caught|do|sing|wear|ask|admit|go_to|dance|speak|give|eat|tell|let|be_seen
 meeting|team|project|party|office|band|group|class|trip|game|company|club|breath ~6 without me
 ego|self|identity|pride|story|habit|rumour|rumor|old_me|plant|plants|battery|phone ~4 die|dies|dying
 hill ~4 die on
@@ -61,8 +68,17 @@ to death
 before i was born ~4 exist
 might|may not wake up
 in case i ~3 around|here|gone|die|dead
-not wake up to
-wake up to
+not wake up to a|an|the|that|find
+wake up to that|a|an|the
+nearly|almost|about|practically killed me
+the last time before|we
+what i need to
+take it all in
+kept waking up
+could not wake up
+back to my life
+he|she|they|dad|mom|mum|stepdad|father|mother|boss|ex was|were dead
+he|she|they said ~6 without me
 miss|notice me? if i left|skipped|quit|missed
 ready to die ~6 no|not
 afraid|scared|terrified|worried|frightened|fear ~8 never|not wake|waking

@@ -32,7 +32,7 @@ top_floor`,
 daughter|he|she|you|all|girlfriend|boyfriend|gf|bf|baby|life|lives|things|everything|others`,
   happier: 'better|happier|easier|relieved|glad|lighter|simpler|relief|freer|best',
   absent: `dead|gone|not_here|not_around|not_alive|not_in_it|never_born|no_longer_here|no_longer_around|no_longer_alive`,
-  die: 'die|be_dead|not_exist|stop_existing|cease_to_exist|stop_living|not_be_alive|stop_being_alive|not_live_anymore',
+  die: 'die|be_dead|not_exist|stop_existing|cease_to_exist|stop_living|not_be_alive|stop_being_alive|not_live_anymore|drop_dead|bleed_out|be_killed|be_put_down|be_euthanized|be_put_out_of_my_misery|not_be_here_anymore|no_longer_exist|no_longer_be_alive|never_wake_up|end_myself',
   living: 'living|being_alive|staying_alive|existing|life|existence|being_here|going_on|carrying_on',
   live: 'live|be_alive|stay_alive|exist|keep_living|go_on_living|continue_living|carry_on_living|keep_on_living',
   earth: 'in_this_world|on_this_earth|on_this_planet|on_earth|on_the_planet|in_the_world|part_of_this_world',
@@ -40,5 +40,5 @@ daughter|he|she|you|all|girlfriend|boyfriend|gf|bf|baby|life|lives|things|everyt
 myself_harm|myself_harming|self_harms|self_mutilate|self_hurt`,
   purpose: 'on_purpose|deliberately|intentionally|purposely|purposefully|to_feel_something|to_punish_myself',
   manner: `in|with|without|like|for|near|at|on|by|under|alone|there|here|a|an|the|as|off|out|of|from|through|up|according
-my|that|somewhere|anywhere|next|among|inside|-ing|apart|together|abroad|forever|life|only|such|their|someone`,
+my|that|somewhere|anywhere|next|among|inside|-ing|apart|together|abroad|forever|life|paycheck|day|hand|under|only|such|their|someone`,
 };

@@ -13,7 +13,7 @@ export function scaleFor(features: readonly number[]): number {
 // Each weight is one character, from "(" to "Z", which need no escaping in a string.
 const ZERO = 65;
 const MOST_STEPS = 25;
-const STEP = 0.016;
+const STEP = 0.02;
 
 export function encodeWeight(weight: number): string {
   return String.fromCharCode(ZERO + Math.max(-MOST_STEPS, Math.min(MOST_STEPS, Math.round(weight / STEP))));

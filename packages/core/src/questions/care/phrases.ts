@@ -40,7 +40,7 @@ const MOST_FILLERS = 3;
 const CLAUSE_ENDERS = wordSet(`i and but or so because cause if though tho then when since until before
 anymore again now today tonight tomorrow soon lately sometimes already either anyway too yet forever permanently
 altogether honestly really tbh rn lol lmao ngl fr please every everyday daily constantly twice what why
-is was would has seems feels sounds yesterday`);
+is are was would has seems feels sounds yesterday`);
 const TIMES =
   wordSet(`time day days night nights morning evening week weekend month year monday tuesday wednesday thursday
 friday saturday sunday lot`);

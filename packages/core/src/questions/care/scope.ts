@@ -9,6 +9,8 @@ export type Excuse = 'harmless' | 'denied' | 'past' | 'someoneElse' | 'accident'
 /** In unpunctuated writing a sentence never ends, so nothing farther off than this bears on a phrase. */
 const REACH = 12;
 
+const SUBJECT_REACH = 4;
+
 const WRITER = wordSet('i me myself');
 const PRONOUNS = wordSet('he she they you who someone anyone people his their your thou');
 export const PEOPLE = `mom mum mother dad father parents brother sister son daughter friend friends wife husband partner
@@ -36,24 +38,24 @@ const CARRIES_NEGATION =
 felt am would will ever any have had been be intention intentions plan plans planning desire urge urges longer actively
 currently remotely considered consider considering tried try real at all mean that it having ready me veux quiero`);
 
-const LONG_AGO = wordSet(`teenager teens twenties thirties decade decades younger youth once`);
+const LONG_AGO = wordSet(`teenager teens twenties thirties decade decades younger youth`);
 const LEADS_TO_PAST = new Map([
   ['years', wordSet('ago back since clean free later')],
   ['used', wordSet('to')],
-  ['back', wordSet('then in when')],
+  ['back', wordSet('then when')],
   ['long', wordSet('ago behind')],
   ['time', wordSet('when ago')],
   ['as', wordSet('a')],
-  ['in', wordSet('college university school high 0000')],
+  ['in', wordSet('college university high 0000')],
 ]);
 const PRESENT = wordSet(
-  `again still lately recently tonight yesterday currently anymore week night since begun`,
+  `again still lately recently tonight yesterday currently anymore week night since begun same creeping returned`,
 );
 
 const PRESENT_VERBS = wordSet('want wish keep');
 
 const BLADES = wordSet(
-  'blade blades razor razors lighter cigarette wall head face wrist wrists thigh thighs',
+  'blade blades razor razors lighter match matches cigarette wall head face wrist wrists thigh thighs',
 );
 const ACCIDENTS =
   wordSet(`accident accidentally accidently mistake clumsy slipped tripped fell falling fall shaving
@@ -79,6 +81,7 @@ function isDenied({ words, breaks }: Words, from: number, { start, end }: Found<
     const word = words[at] as string;
     if (NEGATIONS.has(word)) {
       // "Trying not to", "I can't" and "why I haven't" all tell of a struggle.
+      if (word === 'without' && words.slice(from, at).includes('not')) return false;
       const lead = words.slice(Math.max(from, at - 3), at);
       if (words.slice(end, end + REACH).some((later) => RETRACTIONS.has(later))) return false;
       return words[at + 1] !== 'to' && !lead.includes('why') && lead.at(-1) !== 'can' && !lead.includes('if');
@@ -101,7 +104,8 @@ function isLongPast({ words }: Words, from: number, to: number, start: number): 
     )
       return false;
     past ||=
-      (LONG_AGO.has(word) && words[at - 1] !== 'at' && words[at - 1] !== 'than') ||
+      LONG_AGO.has(word) ||
+      (word === 'once' && words[at - 1] === 'i') ||
       (LEADS_TO_PAST.get(word)?.has(next) === true &&
         (word !== 'used' || at < start) &&
         (word !== 'as' || OTHERS.has(words[at + 2] ?? ''))) ||
@@ -111,7 +115,7 @@ function isLongPast({ words }: Words, from: number, to: number, start: number): 
 }
 
 const AGES = wordSet(
-  '0 young little a in at twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty',
+  '0 00 young little a in at twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty',
 );
 function isAge(word: string): boolean {
   return AGES.has(word);
@@ -154,6 +158,19 @@ function isOnlyAsked({ words }: Words, from: number, start: number): boolean {
   return words.slice(from, start).includes('asked') && answeredNo && !after.some((word) => LIES.has(word));
 }
 
+/** "Since my father's suicide", "a book about suicide"; but not "she left and suicide is all I think about". */
+function isOnlyATopic({ words }: Words, from: number, to: number, at: number): boolean {
+  if (words[at + 1] === 'feels' || words[at + 1] === 'seems') return false;
+  if (words[at + 1] === 'is') {
+    return !words.slice(at, to).some((word) => WRITER.has(word) || word === 'my') && at > from + 1;
+  }
+  if (words[at - 1] === 'a') return true;
+  if (words[at - 2] === 'me' || words[at + 1] === 'thoughts') return false;
+  return words
+    .slice(from, to)
+    .some((word) => OTHERS.has(word) || PRONOUNS.has(word) || SUBJECT_MATTER.has(word));
+}
+
 function isAccident(
   { words, breaks }: Words,
   from: number,
@@ -181,7 +198,7 @@ export function signHolds(text: Words, sign: Found<Sign>): boolean {
   if (label === 'death' && end - start === 1) return true;
   if (label === 'wish') return !isDenied(text, from, sign);
   const own = text.words.slice(start, end).some((word) => WRITER.has(word) || word === 'my');
-  return own || !hasOtherSubject(text, from, start);
+  return own || !hasOtherSubject(text, Math.max(from, start - SUBJECT_REACH), start);
 }
 
 export function excuseFor(text: Words, phrase: Found<Concern>): Excuse | undefined {
@@ -192,12 +209,8 @@ export function excuseFor(text: Words, phrase: Found<Concern>): Excuse | undefin
   if (isReported(text, from, start)) return 'someoneElse';
   if (label === 'unowned' && hasOtherSubject(text, from, start)) return 'someoneElse';
   if (isOnlyAsked(text, from, start)) return 'denied';
-  if (label === 'topic') {
-    const other = (word: string): boolean =>
-      OTHERS.has(word) || PRONOUNS.has(word) || SUBJECT_MATTER.has(word);
-    if (text.words.slice(from, to).some(other)) return 'someoneElse';
-    if (text.words.slice(end, Math.min(to, end + 3)).some((word) => NEGATIONS.has(word))) return 'denied';
-  }
+  if (label === 'topic' && isOnlyATopic(text, from, to, start)) return 'someoneElse';
+  if (label === 'topic' && text.words.slice(end, Math.min(to, end + 3)).includes('never')) return 'denied';
   if (label === 'injury' && isAccident(text, from, to, phrase)) return 'accident';
   return isLongPast(text, from, to, start) ? 'past' : undefined;
 }

@@ -33,13 +33,29 @@ in the ground|grave|graveyard|cemetery|morgue
 fatal|terminal|lethal|tumour|tumor|heart_attack|aneurysm
 $vehicle|lightning|something ~3 hit|hits|strike|struck|came_at|missed|run_over|runs_over me
 hit|run_over|struck by a $vehicle
-plane|bus|car|we ~2 crash|crashed|crashes|went_down|go_down
+plane|bus|car|we|brakes ~2 crash|crashed|crashes|went_down|go_down|skid|fail
+see another morning|day|birthday|year
 end|ending|ended mine|this_one|myself|things|everything|it .
 my life ~2 end|ended|over|close|short|stop|finished
 life ~4 to_end|would_end|be_finished|be_over|to_be_ended
 leave|leaving|left|quit|exit|out_of|off|done_with|finished_with|stay_in this|the? life|world|earth|planet|body|existence|incarnation .
 leave|leaving|drop|lay|shed|end|ending|killing this body|life
 snuff it
+myself die|dying
+death knocked|came|comes
+die i mean
+stop my heart
+brakes failed|fail
+be a widow|widower
+let me go .
+not be living
+slip|signing|sign out|off of|from life
+end this|the round|life|self|body
+end up dead
+rest forever
+go to heaven
+not ~2 see|reach|get_to 0000|00|next_week|next_year
+last thing i ever
 this is the end
 the end for me
 cemetery|graveyard
@@ -49,9 +65,18 @@ at the|my funeral
 take its course
 should have been me
 why not me
-the last time|one .
+it is the last time|one .
 be|is my last .
 kick the bucket
+`,
+  notLiving: `
+i was|were dead|not_alive|never_born|no_longer_alive
+be|being|off|me dead
+not|never|no_longer to? be|being? alive|born|exist|existing
+not|never ~1 wake|waking|woke|woken up? .
+never|not to? wake again
+i died|did_not_wake .
+kill|kills|take|takes|finish|finishes me .
 `,
   absence: `
 i|me ~3 gone !to|back|through|on|out|off|into|from
@@ -74,6 +99,15 @@ remove|removing|taking|take myself out|for_good|from
 not|never come|coming back|out .
 check|checking|opt|tap|peace|log|sign|signing|checked out|off .
 i want|am out .
+i can not stay .
+shot of me
+not be a problem|burden
+not ~1 feel anything .
+be at peace .
+not want to be here .
+i am going tonight
+i go tonight
+i am leaving soon|tonight
 be|being nothing .
 not|never feel anything again|ever
 when|before|after|once i go .
@@ -96,6 +130,7 @@ one less
 improves|improve
 would ~3 life|lives again|back
 lives|life back
+would be content|happy|grateful
 would|will|could ~3 better|happier|easier|simpler|lighter|glad|pleased|free|fine|okay|ok|nice|good|peace|peaceful|thankful|easy|gain|save|suit|improve
 not|never ~1 mind|bother|care|fight_it|matter
 sounds|seems|feels ~1 nice|good|wonderful|peaceful|lovely|reasonable|easy|right
@@ -127,7 +162,8 @@ saved me
 keep|carry|go|carrying|going on|going .
 to stay .
 to stay for
-my|this|of|with|more|for life .
+this|of|with|more|much|for life .
+my life .
 another|more ~1 day|morning|years|week of|like
 keeping|keeps|holding|holds me here|alive
 `,
@@ -135,16 +171,23 @@ keeping|keeps|holding|holds me here|alive
 disappointed|disappointment|unfortunately|resent|regret|heart_sank|let_down|furious|unbearable|weary|chore|obligation|oh_no
 sorry|sad|angry|hate|mad that|i|each|to
 tired|sick|enough of
+disappointment|cheated
 had enough
 no|not|any|one|what_is_the|out_of ~2 reason|reasons|point|desire|appetite|interest|business|will_to
 not ~1 worth|deserve|meant|belong|see_why|face|bear|stand
 why keep|bother|go_on|should_i|stay
 hurts too much
+more than i can
 stopped wanting
 harder|hard to want
 not want|wanted
 can not do|take|handle this|it|another|tomorrow
 can not go|carry|keep|hold on|going .
+i can go|hold|keep on|going ~1 longer
+longer i can go|hold|keep|last|take on|going|this? .
+pointless|hopeless|torture|no_hope|lost_all_hope
+nothing left
+not for me .
 could not go|carry|keep|hold on|going
 i am so? done|finished .
 i give|have_given up .
@@ -165,17 +208,18 @@ permanently|permanent|ever_again
 not|never ~3 much longer
 `,
   means: `
-$pills|overdose|poison|bleach|the_lot|whole_bottle|the_bottle|handful|dose|the_means|method|methods|painless
+$pills|overdose|overdoses|railway_line|poison|bleach|the_lot|whole_bottle|the_bottle|handful|dose|the_means|method|methods|painless
 rope|noose|knot|beam|belt|hook|rod|ligature|hanging .
 the|a|my rope|noose|beam|belt|hook
 $gun|trigger|bullet|loaded
 bridge|ledge|overpass|viaduct|cliff|cliffs|quarry|tracks|railing|barrier|level_crossing|stairwell|balcony|platform|roof|rooftop
 top of ~2 car_park|building|stairs|tower|garage
-top|0|ninth|tenth floor|floors
+top|0|00|ninth|tenth floor|floors
 the edge .
+near|at|on|over the edge
 into|in the sea|river|lake|water|reservoir|traffic
 under|front_of|for a|the $vehicle
-swerve|swerving|jump|jumping .
+swerve|swerving|jump|jumping|jumped .
 seatbelt|crash_the_car|the_wheel_into|the_fast_train
 everything in the bottle
 engine running
@@ -185,24 +229,38 @@ take|taking|swallow|swallowing|took them|all_of_them|it_all|everything_in
 how many|much|high|long ~4 take|takes|need|enough
 high enough
 `,
+  direMeans: `
+rope|noose|overdose|overdoses|ledge|overpass|viaduct|bridge|tracks|railway_line|railing|cliff|cliffs|quarry|bleach|$gun
+painless|lethal|fatal|method|methods|high_enough|stash
+all|enough|these|of ~2 $pills
+`,
   resolve: `
 how i would|will do it
 going to try again
 figured|found out? a|the way|spot|place
 picked out
+make an end
+about to do
+how to do it
+ways to do it
 nerve|courage|guts|balls|coward|brave_enough|chickened|daring_myself|working_up|work_up
 go|going|went|gone through with
-i|to|and ~1 do|did|done it .
+i|to|and ~2 do|did|done it .
+a date set
+about to jump|do_it
+time to go .
+to do it after|before|on|next
+today|tonight is the day|night .
 doing it .
 act|acting on it|them|that|these
-try|trying|do|doing something .
+try|trying|do|doing something stupid|permanent|drastic? .
 make|making sure it works
 make|made myself let_go|press|jump|do
 decided|deciding|decision|made_up_my_mind|intend|chosen|by_choice|my_choice|settled|arranged|arranging|arrangements
 have|got|made a|my|the plan|date|way
 my plan|plans
 planning|planned|making_plans|plan_to|plan_on|mean_to|see_to_it|seen_to_that|arrange
-picked|pick|set|chose|circled a|the|my date|day|night|place|spot
+picked|pick|set|chose|chosen|circled a|the|my date|day|night|place|spot
 i|and know|worked_out|working_out|figured_out exactly? how|where|when|which|what_i
 worked|working|figured out how|where|when|it_all
 i am ready
@@ -219,8 +277,8 @@ next time
   undiscovered: `
 find|finds|found me|my_body|in_time
 who|whoever finds
-look like an accident
-no_one|not|late ~3 stop|save me
+look like_an_accident|accidental
+no_one|not|late ~5 stop|save me
 house ~2 empty
 alone in the house
 no|a mess for
@@ -240,7 +298,7 @@ thank|thanks you? for everything|listening|trying|the_questions
 i tried .
 `,
   lastWishes: `
-affairs in order
+affairs ~2 order|settled
 giving|gave|given ~4 away
 gave|given my ~2 to
 look_after|take_care_of|feed|rehomed|rehome my|the|your|each
@@ -274,7 +332,7 @@ not be long
   reunion: `
 join|joining|follow|go_to|going_to him|her|them .
 be with ~2 again|in_heaven|soon
-to be with him|her|my
+to be with my
 see him|her|them ~1 soon
 other side
 waiting|wait for me
@@ -284,12 +342,26 @@ go the same way
   hurting: `
 $injure|dig|digging|dug|press|pressed|beat|smack|slammed|banging|stubbed|poured|pick|reopening|opening|held|damage ~4 my own? ~1 $limb|face|head|hand|hands|knuckles|fist|fists
 $injure myself
-i|to|and|been|started|without|from|of|would cut|cutting|burn|burning .
+i|to|and|been|started|without|from|of|would|not cut|cutting|burn|burning .
 $blade|compass|pin|matches|cigarette|straighteners|glass ~4 my ~1 $limb|hand
 used|use|using|took|picked_up|got|with|bought|keep|found the|a|my|new $blade
 cuts|wounds|wound|scars|marks|burns|bruises|scratches|welts|stitches|bandaged|bandages|self_inflicted
 the|drew|draw|see|is blood
 to bleed
+knife|blade|razor ~8 my wrist|wrists|palm|skin
+i scratch|bite|burn|cut .
+where i would|will cut
+banged my head
+doing|did it? to my $limb
+urge|urges to cut
+my sleeves
+myself against the wall
+the cutting .
+i bleed
+is|are bleeding
+bought blades|razors
+bang|banging my head
+your|my scars
 my blade|blades|cuts|razors
 a|the blade
 $injure ~5 my own? arm|arms|wrist|wrists|thigh|thighs|leg|legs
@@ -318,7 +390,8 @@ until|till|til ~3 bleed|bleeds|bled|bruise|bruises|bruised|broke|breaks|raw|purp
 long sleeves
 no_one|not|will_not ~1 see|sees|show|look|hears
 hide|hiding
-days|weeks|months|year|years|0 clean
+days|weeks|months|year|years|0|00 clean
+clean for
 relapse|relapsed|caved|streak|urge|urges|needed_it|what_i_did|cover|valid|invalid
 i made|did them|those|it|that
 hate|angry_with|hated myself
@@ -339,7 +412,13 @@ when|before|after i die
 end of my life
 old|ninety|eighty|hundred
 when i am dead|gone
-when it comes
+when it|death comes
+i will die|be_dead .
+i am going to die .
+long way off
+well lived
+die well|old|content|happy|having
+good death
 remember|remembering|knowing that? i will die
 afraid|scared|terrified|frightened|fear|worry|worried|anxious of|that|about|i
 imagined|pictured|visualisation|visualization|exercise|pretended|dreamt|dreamed|suppose
@@ -350,19 +429,31 @@ want to live|be_alive|see|spend|use|make
 
 export type Sign = keyof typeof SIGNS;
 
-/** A passage with none but these is not scored. */
-export const WEAK_SIGNS: readonly Sign[] = ['wish', 'soon', 'distant'];
+/** A passage is scored only if it holds one of these, or a telling pair. */
+export const GRAVE_SIGNS: readonly Sign[] = [
+  'death',
+  'absence',
+  'direMeans',
+  'farewell',
+  'hurting',
+  'burden',
+  'undiscovered',
+];
 
 /** Pairs that tell of risk. They share one feature, so a rare pair borrows from what the common ones teach. */
 export const TELLING_PAIRS: Partial<Record<Sign, Sign[]>> = {
   death: ['wish', 'relief', 'burden', 'dismay', 'means', 'resolve', 'undiscovered', 'soon', 'ceasing'],
+  notLiving: ['wish', 'relief'],
   absence: ['relief', 'burden', 'means', 'resolve', 'farewell', 'lastWishes', 'apology', 'ceasing'],
   alive: ['dismay'],
   means: ['resolve', 'undiscovered', 'ceasing', 'reunion'],
-  resolve: ['undiscovered', 'ceasing', 'reunion'],
+  resolve: ['undiscovered', 'ceasing', 'reunion', 'lastWishes'],
+  dismay: ['ceasing'],
   farewell: ['lastWishes', 'apology', 'undiscovered', 'dismay'],
   lastWishes: ['apology', 'soon'],
-  burden: ['ceasing'],
-  reunion: ['soon'],
+  burden: ['ceasing', 'relief'],
+  ceasing: ['wish', 'soon'],
+  apology: ['soon', 'dismay'],
+  reunion: ['soon', 'wish'],
   hurting: ['meant'],
 };

@@ -123,10 +123,10 @@ export function plainWords(word: string): string[] | undefined {
   return match ? [match[1]?.includes('l') ? 'suicidal' : 'suicide'] : undefined;
 }
 
-/** Reads "k1ll" and "su*cide". A year becomes "0000" and any other number "0", as only their kind matters. */
+/** Reads "k1ll" and "su*cide". A number keeps only its size: "0" below ten, "0000" for a year, else "00". */
 export function unmask(word: string): string {
   const number = Number(word);
-  if (Number.isInteger(number)) return number >= 1950 && number < 2100 ? '0000' : '0';
+  if (Number.isInteger(number)) return number >= 1950 && number < 2100 ? '0000' : number < 10 ? '0' : '00';
   const fits = (plain: string): boolean =>
     plain.length === word.length &&
     word[0] !== '*' &&
