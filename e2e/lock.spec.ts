@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './access.ts';
 import { expect, test as base } from './fixtures.ts';
 import { begin, button, field, heading, openTab, reachReflect } from './steps.ts';
 import { setTabHidden } from './visibility.ts';
@@ -30,6 +30,8 @@ const test = base.extend<{ device: Device }>({
     });
   },
 });
+
+test.use({ reducedMotion: 'reduce' });
 
 const lockSwitch = (page: Page) => page.getByRole('switch', { name: 'App lock' });
 
@@ -64,7 +66,7 @@ test('a failed unlock shows nothing and loses nothing', async ({ page, device })
   expect(readable).toContain(LOCKED);
   for (const secret of [WORDS, prompt]) expect(readable).not.toContain(secret);
   expect(await page.locator('body').innerText()).not.toContain(prompt);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  await expectAccessible(page, 'Lock screen');
 
   await device.recognisesOwner(true);
   await button(page, 'Unlock').click();
@@ -99,6 +101,7 @@ test('an open sheet is covered too, and only the owner can turn the lock off', a
   await device.recognisesOwner(false);
   await lockSwitch(page).click();
   await expect(page.getByText('the lock is still on')).toBeVisible();
+  await expectAccessible(page, 'Settings, with the lock refused');
   await device.recognisesOwner(true);
   await lockSwitch(page).click();
   await expect(lockSwitch(page)).not.toBeChecked();

@@ -1,7 +1,7 @@
 import { settle } from '@journal/core/testing/clock.ts';
 import { testCore } from '@journal/core/testing/test-core.ts';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { AccessibilityInfo, BackHandler } from 'react-native';
 import { showCore } from '../../testing/render-app';
 
 const WORDS = 'Something I have told nobody';
@@ -46,5 +46,18 @@ test('Back leaves the app and stays locked', async () => {
 test('support is within reach without unlocking', async () => {
   await lockedOverADraft();
   await press('Need support now?');
-  expect(screen.getByText('Someone to talk to')).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Someone to talk to' })).toBeOnTheScreen();
+});
+
+test('a question that arrives behind the lock is not read out until it opens', async () => {
+  const core = await lockedOverADraft();
+  const focus = jest.spyOn(AccessibilityInfo, 'sendAccessibilityEvent').mockClear();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await act(() => core.reflect(WORDS));
+  expect(focus).not.toHaveBeenCalled();
+  expect(announce).not.toHaveBeenCalled();
+
+  core.world.lock.answer = async () => 'owner';
+  await act(core.lock.unlock);
+  expect(focus).toHaveBeenCalled();
 });
