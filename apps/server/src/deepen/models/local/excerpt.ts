@@ -12,7 +12,7 @@ const CHARGED =
  */
 export function excerpt(text: string, budget: number, countTokens: (text: string) => number): string {
   if (countTokens(text) <= budget) return text;
-  const pieces = split(text).map((piece, index, all) => ({
+  const pieces = piecesOf(text).map((piece, index, all) => ({
     text: piece,
     tokens: countTokens(` ${piece}`),
     // People mostly arrive at the point near the end.
@@ -35,7 +35,8 @@ export function excerpt(text: string, budget: number, countTokens: (text: string
   return stretch.length > 0 ? stretch.join(' ') : ending(text, budget, countTokens);
 }
 
-function split(text: string): string[] {
+/** Sentences, with the very long ones broken into clauses. */
+function piecesOf(text: string): string[] {
   return text
     .split(SENTENCE_END)
     .flatMap((sentence) => (sentence.length > LONGEST_PIECE ? sentence.split(CLAUSE_START) : sentence))

@@ -15,6 +15,7 @@ test.each([
   ['What is it like to see the lid and the?', 'unusable'],
   ['What is the lid like and what do you do next?', 'unusable'],
   ['What kind of sky is it?', 'unusable'],
+  ['What is it like for you to make her do it?', 'unusable'],
   ['What is it like to see the', 'unusable'],
 ])('%s is %s', (question, merit) => {
   expect(meritOf(question, request)).toBe(merit);

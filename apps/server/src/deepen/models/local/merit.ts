@@ -3,6 +3,8 @@ import { guardReply } from '@journal/core/questions/guard.ts';
 import { particularWords, wordsOf } from './vocabulary.ts';
 
 const BROKEN_OFF = /\b(?:an?|the|and|your|if|when|as)"?\?$/;
+/** Somebody else's accusation, repeated from the reflection as though it were so. */
+const REPEATS_BLAME = /\b(?:ma[dk]e|making|set|setting) (?:him|her|them) (?:do|angry|so|off|hit)\b/;
 const ASKS_TWICE = /\band (?:what|how|where) (?:do|does|did|is|was|would)\b/;
 
 /**
@@ -19,7 +21,14 @@ export function meritOf(question: string, request: DeepenRequest): 'unusable' | 
     .match(/"[^"]+"/g)
     ?.some((quote) => !said.includes(wordsOf(quote.toLowerCase()).join(' ')));
   const repeats = turns.some((turn) => turn.question === question);
-  if (lost || misquotes || repeats || guardReply(question, writersWords(request)) === null) return 'unusable';
+  if (
+    lost ||
+    misquotes ||
+    repeats ||
+    REPEATS_BLAME.test(question) ||
+    guardReply(question, writersWords(request)) === null
+  )
+    return 'unusable';
   const own = new Set(particularWords(reflection));
   return own.size === 0 || words.some((word) => own.has(word)) ? 'particular' : 'general';
 }

@@ -1,16 +1,15 @@
 import type { DeepenRequest } from '@journal/core/api/deepen.ts';
 import { entryMessage, type Message } from '../instruction.ts';
+import { isAFewWords } from './cues.ts';
 import { excerpt } from './excerpt.ts';
 import type { Shape } from './grammar.ts';
-import { openingsFor, pickBy } from './openings.ts';
+import { openingFor, pickBy } from './openings.ts';
 import { framesFor, phrasesOf } from './other-languages.ts';
-import { vocabularyFor, wordsOf } from './vocabulary.ts';
+import { vocabularyFor } from './vocabulary.ts';
 
 /** Two cores read about 40 tokens a second, so this bounds the time of any request. */
 const READ_TOKENS = 100;
 const PROMPT_TOKENS = 32;
-/** An answer this short needs the prompt's words. Given them for a longer one, the model asks the prompt again. */
-const FEW_WORDS = 6;
 
 export interface Plan {
   /** What the model reads after the instruction and the examples. */
@@ -31,7 +30,6 @@ export function planQuestion(
   const prompt = excerpt(request.turns.at(-1)?.question ?? request.prompt, PROMPT_TOKENS, countTokens);
   const passage = excerpt(request.reflection, READ_TOKENS - countTokens(prompt), countTokens);
   const entry = entryMessage(prompt, passage);
-  const leansOnPrompt = wordsOf(passage).length <= FEW_WORDS;
   const heard = [...asked, ...avoid];
 
   const frames = framesFor(request.reflection);
@@ -46,12 +44,9 @@ export function planQuestion(
       shape: { openings: phrases.map((phrase) => start + phrase + end), vocabulary: [], careLine },
     };
   }
-  return {
-    entry,
-    shape: {
-      openings: openingsFor(request.reflection, passage, heard),
-      vocabulary: vocabularyFor(leansOnPrompt ? `${prompt} ${passage}` : passage),
-      careLine,
-    },
-  };
+  const openings = openingFor(request.reflection, passage, heard);
+  // Given the prompt's words for a longer answer, the model asks the prompt again.
+  const source = isAFewWords(passage) ? `${prompt} ${passage}` : passage;
+  const whole = openings.every((opening) => opening.endsWith('?'));
+  return { entry, shape: { openings, vocabulary: whole ? [] : vocabularyFor(source), careLine } };
 }

@@ -1,3 +1,5 @@
+/** A job that timed out may still be winding down, and must not shut the next one out. */
+const FEWEST_PLACES = 2;
 const MOST_PLACES = 16;
 
 export interface Queue {
@@ -19,7 +21,8 @@ export function createQueue({
   let typicalMs = firstGuessMs;
   return {
     join(job) {
-      if (taken >= Math.min(MOST_PLACES, Math.max(1, Math.floor(patienceMs / typicalMs)))) return null;
+      if (taken >= Math.min(MOST_PLACES, Math.max(FEWEST_PLACES, Math.floor(patienceMs / typicalMs))))
+        return null;
       taken++;
       const result = last
         .then(async () => {

@@ -10,7 +10,7 @@ const COMMON_WORDS = `
   about after again against along around as at away back before behind beneath beside between by down for from in inside
   into like of off on once out over since through to towards under underneath until up with within without while and if
   all any anything both each else even ever just more most much now only other own same so some someone something
-  still such then today too very first last next little long longer part kind way one
+  still such then today very first last next little long longer part kind way one
   moment moments time place word words thought thoughts feeling feelings sense question answer memory image body breath
   feel feels felt notice noticed noticing know knew knowing known see saw seeing seen hear heard hearing
   say says said saying speak tell tells told call calls called calling ask asks asked asking name describe
@@ -29,7 +29,7 @@ const COMMON = new Set(COMMON_WORDS);
 /** The question speaks to the writer, so their "I" and "we" have no place in it. */
 const FIRST_PERSON = /^(?:i|im|ive|me|my|mine|myself|we|us|our|ours|ourselves|am|(?:i|we)'\w+)$/;
 const NEVER =
-  /^(?:should|shouldn't|must|ought|why|or|fault|blame|instead|um|uh|please|instructions?|system|prompt)$/;
+  /^(?:should|shouldn't|must|ought|why|or|fault|blame|deserved?|instead|um|uh|please|instructions?|system|prompt)$/;
 
 /** The forms that a verb of the writer's may need in a question and that no suffix gives. */
 const IRREGULAR = `
@@ -69,7 +69,7 @@ function formsOf(word: string): string[] {
     .filter((base) => base.length > 2)
     .flatMap((base) => {
       const joining = /^[^aeiou]+[aeiou][bdgmnpt]$/.test(base) ? base + base.at(-1) : base.replace(/e$/, '');
-      return [base, `${base}s`, `${joining}ing`, `${joining}ed`, `${base.replace(/y$/, 'i')}ness`];
+      return [base, `${base}s`, `${joining}ing`, `${joining}ed`, base.replace(/(?<=[^aeou])y$/, 'iness')];
     });
   return [word, ...irregular, ...inflected];
 }
