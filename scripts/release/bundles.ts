@@ -15,6 +15,12 @@ export interface Bundle {
   sources: string[];
 }
 
+type SourceMap = { sources: string[] } | { sections: { map: SourceMap }[] };
+
+function sourcesOf(map: SourceMap): string[] {
+  return 'sections' in map ? map.sections.flatMap((section) => sourcesOf(section.map)) : map.sources;
+}
+
 export async function exportBundle(options: Pick<ExportOptions, 'platform' | 'flavour'>): Promise<Bundle> {
   await mkdir(DIST, { recursive: true });
   const outDir = await mkdtemp(join(DIST, 'export-'));
@@ -22,10 +28,10 @@ export async function exportBundle(options: Pick<ExportOptions, 'platform' | 'fl
     Promise.all(listFiles(outDir, [`_expo/${pattern}`]).map((file) => readFile(join(outDir, file))));
   try {
     await expoExport({ ...options, outDir, sourceMaps: true });
-    const maps = (await read('**/*.map')).map((map) => JSON.parse(map.toString()) as { sources: string[] });
+    const maps = (await read('**/*.map')).map((map) => JSON.parse(map.toString()) as SourceMap);
     return {
       code: await read(options.platform === 'web' ? '**/*.js' : '**/*.hbc'),
-      sources: maps.flatMap((map) => map.sources.map((path) => path.replaceAll('\\', '/'))),
+      sources: maps.flatMap(sourcesOf).map((path) => path.replaceAll('\\', '/')),
     };
   } finally {
     await rm(outDir, { recursive: true, force: true });
