@@ -1,9 +1,10 @@
 import { sampleJournal } from '@journal/core/testing/sample-journal.ts';
 import { addDays } from '@journal/core/time/days.ts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useCore, useStore } from '../core-context';
 import { attempt } from '../parts/attempt';
 import { count, fullDate } from '../parts/format';
+import { useOutcome } from '../parts/use-outcome';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row, Section } from '../ui/Rows';
@@ -36,14 +37,11 @@ export function DateTools({ switches }: StandIns): ReactElement {
 
 export function SampleTools(): ReactElement {
   const { archive, clock } = useCore();
-  const [loading, setLoading] = useState(false);
-  const [added, setAdded] = useState<number | null>(null);
+  const { busy: loading, result: added, run } = useOutcome<number>();
 
-  async function load(days: number): Promise<void> {
-    setLoading(true);
-    const sessions = sampleJournal({ count: days, lastDay: addDays(clock.today(), -1) });
-    const counts = await archive.merge(sessions).finally(() => setLoading(false));
-    setAdded(counts.added);
+  async function load(days: number): Promise<number> {
+    const sessions = sampleJournal({ count: days, lastDay: addDays(clock.today(), -1), seed: days });
+    return (await archive.merge(sessions)).added;
   }
 
   return (
@@ -56,7 +54,7 @@ export function SampleTools(): ReactElement {
           tone="accent"
           icon={null}
           disabled={loading}
-          onPress={() => attempt(load(days))}
+          onPress={() => run(() => load(days))}
         />
       ))}
       {(loading || added !== null) && (

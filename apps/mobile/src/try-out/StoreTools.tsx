@@ -1,7 +1,7 @@
 import { TEST_STORE_EVENTS, type TestStoreEvent } from '@journal/core/api/try-out.ts';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useCore, useStore } from '../core-context';
-import { attempt } from '../parts/attempt';
+import { useOutcome } from '../parts/use-outcome';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Row, Section, SwitchRow } from '../ui/Rows';
@@ -24,24 +24,23 @@ export function StoreTools({ shop, switches }: StandIns): ReactElement {
   const { account } = useCore();
   const { purchase, restore, held, awaitingApproval } = useStore(switches);
   const premium = useStore(account.plan, (plan) => plan.premium);
-  const [note, setNote] = useState<string | null>(null);
+  const { result: note, run } = useOutcome<string>();
 
-  async function send(event: TestStoreEvent): Promise<void> {
+  async function send(event: TestStoreEvent): Promise<string> {
     const sent = await shop.send(event);
     await account.recheck();
-    setNote(sent ? `Sent: ${EVENT_LABELS[event]}.` : NO_SERVER);
+    return sent ? `Sent: ${EVENT_LABELS[event]}.` : NO_SERVER;
   }
 
-  async function subscribe(): Promise<void> {
+  async function subscribe(): Promise<string | null> {
     const { offers } = await account.catalogue();
     if (typeof offers !== 'string') await shop.sell(offers[0].id);
     await account.recheck();
-    setNote(account.plan.get().premium ? null : NO_SERVER);
+    return account.plan.get().premium ? null : NO_SERVER;
   }
 
-  async function unsubscribe(): Promise<void> {
-    if (held) await send('expire');
-    else setNote('This Premium was bought on another device. End it there, or sign out.');
+  async function unsubscribe(): Promise<string> {
+    return held ? send('expire') : 'This Premium was bought on another device. End it there, or sign out.';
   }
 
   return (
@@ -50,7 +49,7 @@ export function StoreTools({ shop, switches }: StandIns): ReactElement {
         label="Premium"
         detail="Buys or ends a test subscription. No money is involved."
         value={premium}
-        onChange={(on) => attempt(on ? subscribe() : unsubscribe())}
+        onChange={(on) => run(on ? subscribe : unsubscribe)}
       />
       <SwitchChoices
         label="A purchase"
@@ -74,7 +73,7 @@ export function StoreTools({ shop, switches }: StandIns): ReactElement {
               key={event}
               kind="quiet"
               label={EVENT_LABELS[event]}
-              onPress={() => attempt(send(event))}
+              onPress={() => run(() => send(event))}
             />
           ))}
         </Notice>

@@ -13,8 +13,8 @@ export const PURCHASE_RESULTS = {
   forged: 'Forged receipt',
 };
 export const RESTORE_RESULTS = {
-  found: 'Has this device’s purchase',
-  nothing: 'Has nothing',
+  found: 'Has receipts',
+  nothing: 'Has none',
   unreachable: 'Unreachable',
 };
 export const MODEL_RESULTS = {

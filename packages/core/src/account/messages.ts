@@ -29,13 +29,13 @@ export const BUY_MESSAGES: Record<BuyOutcome, string | null> = {
   'owned-elsewhere': 'This subscription belongs to another account. Choose Restore to bring it here.',
 };
 
-export const RESTORE_MESSAGES: Record<RestoreOutcome, string | null> = {
+export const RESTORE_MESSAGES = {
   restored: 'Premium restored',
   nothing: 'No active subscription found',
   unreachable: 'Your purchases could not be checked just now. Try again later.',
   cancelled: null,
   'sign-in': null,
-};
+} satisfies Record<RestoreOutcome, string | null>;
 
 export const DELETION_MESSAGES: Record<Deletion, string> = {
   deleted: 'Your account is deleted. Your journal is still here.',

@@ -39,7 +39,8 @@ export function createPremium(settings: Settings, clock: Clock, identity: Identi
     standing.set(premium ? 'premium' : cached?.premium ? 'unconfirmed' : 'free');
   }
 
-  async function record({ entitlements: [best = null] }: EntitlementsReply): Promise<void> {
+  async function record({ entitlements }: EntitlementsReply): Promise<void> {
+    const best = entitlements[0] ?? null;
     revision++;
     subscription.set(best);
     const userId = identity.account.get()?.id ?? null;

@@ -17,7 +17,7 @@ export function accountWorld(): AccountWorld {
     askApple: Platform.OS === 'ios' ? askApple : null,
     watchLinks(open) {
       Linking.addEventListener('url', ({ url }) => void open(url));
-      void Linking.getInitialURL().then((url) => url && open(url));
+      void Linking.getInitialURL().then((url) => open(url ?? ''));
     },
   };
 }

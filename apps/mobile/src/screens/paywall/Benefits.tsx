@@ -15,9 +15,9 @@ export function Benefits({ quotas }: Pick<Catalogue, 'quotas'>): ReactElement {
     ? `Up to ${count(quotas.premium, 'AI question')} a day`
     : 'AI questions up to a daily cap';
   const benefits = {
-    'As many turns as you need': `${cap}, in place of ${FREE.aiQuestionsPerSession} a session. They need your words to be sent, and you are asked first.`,
-    'Your whole archive, and search': `Every session, not only the last ${FREE.archiveDays} days.`,
-    'A category of your choosing': 'Stay with one theme for as long as you like.',
+    'Go on for longer': `${cap}, in place of ${FREE.aiQuestionsPerSession} a session. They need your words to be sent, and you are asked first.`,
+    'Your whole archive': `Search it, and read past ${FREE.archiveDays} days.`,
+    'Choose your category': 'Stay with one theme for a while.',
   };
   return (
     <View role="list" style={styles.list}>

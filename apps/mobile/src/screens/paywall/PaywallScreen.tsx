@@ -1,4 +1,4 @@
-import { BUY_MESSAGES } from '@journal/core/account/messages.ts';
+import { BUY_MESSAGES, RESTORE_MESSAGES } from '@journal/core/account/messages.ts';
 import type { Catalogue } from '@journal/core/account/purchases.ts';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
@@ -33,6 +33,7 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>): ReactEleme
     return (
       <Screen header={<View />} footer={<Button label="Done" onPress={navigation.goBack} />}>
         <Heading variant="display">Premium is on</Heading>
+        {message === RESTORE_MESSAGES.restored && <Notice alert message={message} />}
         {benefits}
       </Screen>
     );
@@ -68,7 +69,7 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>): ReactEleme
       {benefits}
       {!catalogue && <Notice message="Asking for the plans and prices." />}
       {catalogue?.offers === 'no-shop' && (
-        <Notice message="Premium is sold in the iPhone and Android apps, not in a browser. If you have it there, sign in there, then choose Restore here." />
+        <Notice message="Premium is sold in the iPhone and Android apps, not in a browser. If you already have it, sign in on your phone, then choose Restore here." />
       )}
       {catalogue?.offers === 'unreachable' && (
         <Notice alert message="The plans could not be loaded. Check your connection.">

@@ -23,10 +23,12 @@ function terms({ state, renews, expiresAt }: Entitlement): string {
 }
 
 export function AccountSection(): ReactElement {
+  const accountId = useStore(useCore().account.signedIn, (account) => account?.id);
   return (
     <>
       <Section title="Premium">
-        <PremiumRows />
+        {/* What was said about one account's purchases does not hold for the next. */}
+        <PremiumRows key={accountId} />
       </Section>
       <Section title="Account">
         <AccountRows />

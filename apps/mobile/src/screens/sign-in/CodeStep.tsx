@@ -4,6 +4,7 @@ import type { SignInProblem } from '@journal/core/account/sign-in.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCore, useStore } from '../../core-context';
+import { useAppNavigation } from '../../navigation/routes';
 import { useBack } from '../../navigation/use-back';
 import { useOutcome } from '../../parts/use-outcome';
 import { tryOut } from '../../try-out/seam';
@@ -12,7 +13,6 @@ import { Field } from '../../ui/Field';
 import { Heading } from '../../ui/Heading';
 import { BackButton, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useAppNavigation } from '../../navigation/routes';
 
 export function CodeStep({ address, onBack }: { address: string; onBack(): void }): ReactElement {
   const { signIn } = useCore().account;
@@ -30,8 +30,8 @@ export function CodeStep({ address, onBack }: { address: string; onBack(): void 
     >
       <Heading>Check your email</Heading>
       <Text tone="soft">
-        Open the link sent to {address.trim() || 'you'} on this device, or type the code. Either works once,
-        for {SIGN_IN_MINUTES} minutes.
+        {address ? `It is on its way to ${address.trim()}. ` : ''}Open its link on this device, or type its
+        code, within {SIGN_IN_MINUTES} minutes.
       </Text>
       <Field
         label="Code"

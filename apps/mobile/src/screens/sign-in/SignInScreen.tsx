@@ -1,7 +1,7 @@
 import { RESTORE_MESSAGES } from '@journal/core/account/messages.ts';
 import type { RestoreOutcome } from '@journal/core/account/purchases.ts';
 import { useEffect, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useCore, useStore } from '../../core-context';
 import type { RouteProps } from '../../navigation/routes';
 import { useOutcome } from '../../parts/use-outcome';
@@ -46,7 +46,11 @@ function SignedIn({ toRestore, onDone }: { toRestore: boolean; onDone(): void })
 
   const message = busy ? 'Looking for your purchases.' : result && RESTORE_MESSAGES[result];
   return (
-    <Screen backdrop={<CornerRings />} header={<View />} footer={<Button label="Done" onPress={onDone} />}>
+    <Screen
+      backdrop={<CornerRings />}
+      contentStyle={styles.centred}
+      footer={<Button label="Done" onPress={onDone} />}
+    >
       <Heading>You are signed in</Heading>
       <Text tone="soft">Premium follows this account to your other devices. Your journal stays here.</Text>
       {!!message && (
@@ -59,3 +63,5 @@ function SignedIn({ toRestore, onDone }: { toRestore: boolean; onDone(): void })
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ centred: { justifyContent: 'center' } });
