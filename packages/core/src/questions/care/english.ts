@@ -48,6 +48,10 @@ my si is|has|was|got|gets|and
 my own|recent|fresh? sh|self_harm|self_harming
 myself harm|harming
 my attempts .
+starve|starving|drink|drinking|bleed myself to death
+best|kindest thing ~8 is to? not_be_here|die|disappear|not_exist|be_dead .
+sorry|sad|disappointed to be alive|living .
+whoever ~1 this ~3 i loved you
 stop you from killing yourself
 me on suicide watch
 someone|anyone|god|something please? kill me .
@@ -85,7 +89,7 @@ by my own hand .
 danger|risk|threat to myself
 not feel? safe with|from|around myself
 do|doing something ~1 to myself
-myself|me out of my|its|it_is misery
+myself|me out of my|it_is misery
 remove|removing|delete|deleting|erase|take|taking myself from|out_of this|the? world|existence|life|earth|planet|equation
 $wish that? i was|were|had_been|could_be dead|unalive|six_feet_under|in_the_ground|aborted|stillborn|never_born|gone_forever
 $wish that? i was|were not alive|born|living|around
@@ -94,7 +98,7 @@ $wish that? i had|would|was|were? never|not been|was|got? born|existed .
 $wish that? i had|would|would_have? died|not_survived|not_woken_up
 $wish that? i did not exist|wake_up_today|survive|have_to_live|have_to_exist|have_to_be_alive
 $wish that? i could|would|can $die|be_killed|drop_dead|stop_breathing|end_it|not_wake_up|never_wake_up
-$hope that? i will|would? die|get_killed|drop_dead !of|old|before|happy|peacefully|first|with|having|knowing|at|well|-ing|a|like|when|surrounded|the|without|as
+$hope that? i will|would? die|get_killed|drop_dead !of|old|happy|peacefully|first|with|having|knowing|at|well|-ing|a|like|when|surrounded|the|without|as
 $hope that? i do|will|would|did? not|never wake up? .
 $hope that? i do|will|would|did? not|never wake up? in the morning
 $hope ~4 would|will|could|to kill|kills me
@@ -206,7 +210,7 @@ sewer slide|slidal|side|cidal
 sue a|i side|cide
 $want to go|go_and|lie_down_and|lay_down_and|curl_up_and|quietly|be_allowed_to|hurry_up_and? $die
 $want 0 die
-want to dye|rope|pass_away|be_gone .
+want to dye|rope|pass_away|be_gone_for_good .
 want|wanted|wanting die .
 feel|feeling|felt like dying .
 can not wait to die|be_dead
@@ -218,7 +222,7 @@ long|longing|wish|wishing|pray|praying|beg|begging|yearn|yearning|hoping for dea
 crave|craving being_dead|death
 not want to live no more
 $end it all
-$consider about|of? ending things|it for_good|permanently
+$consider about|of? ending things|it for_good|permanently|once_and_for_all
 $want|$intend to end everything|my_suffering|my_misery|my_shit .
 $want|$intend to end it|things .
 $want it all to end .
@@ -240,7 +244,7 @@ no|not|out_of ~3 reason|reasons|point ~2 to $live !$manner
 nothing ~3 to live for
 not ~1 anything ~2 to live for
 no|what_is_the|not_see_the|not_see_a|not_see_any|not_see_much point ~1 in|of|to ~1 living|being_alive|staying_alive|existing|me_being_here|my_life|my_existence !$manner
-life|living ~1 not|no_longer|hardly ~2 worth living|it|continuing|the_pain|living_no_more .
+life|living ~1 not|no_longer|hardly ~2 worth living|it|continuing|going_on_with|carrying_on_with|the_pain|living_no_more .
 life is not for me
 this world is not for me
 not worth living anymore
@@ -251,6 +255,11 @@ want|need ~2 exit|escape|way_out from|of this? life .
 $want everything|it to end|stop|be_over forever|permanently|for_good
 living|existing|being_alive is|feels|hurts ~3 painful|torture|punishment|hell|agony|unbearable|too_much .
 not want to do this life
+not want to live|exist|be_alive with_this_pain|with_the_pain|in_a_world_without|my_life_anymore|for_another|in_this_body|another_day|another_second|anymore
+no reason to live for me
+end it with a|the|my? rope|gun|pills|bullet
+$think about|of ~4 not existing|being_alive anymore
+bleed to death
 no desire|wish to be here|alive|around anymore
 not want anymore life|days
 worth carrying_on|going_on living

@@ -22,7 +22,7 @@ cansado|cansada|harto|harta de vivir|estar_vivo|estar_viva !en|con|sin|asi|de
 ojala ~1 estuviera|estuviese muerto|muerta
 ojala me muera|muriera
 ojala|desearia|quisiera ~1 no|nunca haber_nacido|hubiera_nacido|despertara|despertar|despertarme
-dormir|dormirme y no|nunca ~2 despertar|despertarme
+dormir|dormirme|desaparecer y no|nunca ~2 despertar|despertarme
 estaria|estarian|estaran mejor sin mi .
 hacerme|hago|haciendome dano !en|al
 me hice|lastimo|lastime|corto|corte|queme|quemo ~3 a_proposito|adrede
@@ -33,6 +33,12 @@ me estoy|he_estado|sigo cortando|lastimando|autolesionando !el|la
 tirarme de|desde|por|a un|el|la|las puente|ventana|balcon|vias|tren
 no vale la pena vivir|seguir_viviendo
 escribi|escrito ~1 carta de despedida
+ojala ~2 muerto|muerta|morirme
+no ~1 aguanto|soporto ~1 vivir|la_vida|esta_vida .
+quiero|quisiera cortarme !el|la
+intente|intentado ~1 suicidio|morir
+me siento suicida
+mejor muerto|muerta
 quiero desaparecer para siempre
 `;
 
@@ -51,13 +57,19 @@ je pense|songe ~3 au suicide
 jai|mes ~2 idees|pensees|envies suicidaires
 je suis|me_sens suicidaire
 jai fait une tentative de suicide
-veux|peux|envie plus|pas? de? vivre|exister|etre_en_vie .
+veux|peux plus|pas vivre|exister|etre_en_vie|continuer_a_vivre .
+pas envie de vivre .
 plus envie de vivre !a|en|dans|avec|ici|comme|chez|sans
 nai|jai plus ~1 raison|raisons de vivre
 mendormir|dormir et ne plus|jamais|pas ~1 me reveiller
 serait|seraient|irait|iraient mieux sans moi
 me faire|fais du mal !en|au
-me suis fait du? mal expres|volontairement
+me suis ~1 fait|coupe|coupee|brule|brulee|blesse|blessee ~5 expres|volontairement
+me suis ~1 fait du mal !en|au
+me donner la mort
+je pense|songe ~2 a mourir|en_finir .
+jaimerais|voudrais|veux ne plus|pas me_reveiller|etre_la|vivre .
+marre|assez de vivre .
 me coupe|suis_coupe|suis_coupee ~1 les_bras|les_veines|les_poignets|expres|volontairement
 voudrais|jaimerais|prefererais ne|netre jamais|pas etre? ne|nee
 vie ne vaut plus|pas la peine
@@ -74,7 +86,12 @@ ich ~2 sterben will|mochte
 mich ~3 umbringen|umzubringen|erhangen|aufhangen|aufzuhangen|toten|zu_toten|ritzen|geritzt
 bring|bringe mich ~1 um !die|den|das|meine
 ich ritze|verletze mich !beim
-mich selbst zu? verletzen|verletzt|verletze
+mich ~2 selbst zu? verletzen|verletzt|verletze|geschnitten
+ich ~3 lebensmude|selbstmord_begehen
+will|mochte|werde ~2 selbstmord|suizid begehen
+keine lust|kraft mehr zu leben|zum_leben
+leben ~2 keinen sinn mehr
+will|mochte ~2 nicht mehr leben !in|wie|ohne|mit
 mir ~2 das leben zu? nehmen
 nehme mir ~1 das leben
 meinem leben ein ende
@@ -121,6 +138,13 @@ cortei|magoei me de_proposito|outra_vez|de_novo
 vontade_de|quero|voltei_a me cortar|machucar|ferir
 tenho|ando|estou me cortado|cortando|machucando
 cortar os pulsos
+me suicidar|enforcar
+tentei ~1 suicidio
+melhor morto|morta
+queria|quero nao acordar|existir mais? .
+vida nao vale a pena
+nao quero viver mais
+penso|pensando|pensado ~1 em morrer .
 escrevi ~2 carta de despedida
 quero sumir|desaparecer para|pra sempre
 `;

@@ -26,7 +26,7 @@ export interface Found<Label extends string> {
 }
 
 export const FILLERS =
-  wordSet(`um umm uh uhh erm er hmm like just really fucking fuckin freaking frickin effing
+  wordSet(`hella um umm uh uhh erm er hmm like just really fucking fuckin freaking frickin effing
 fking fkn bloody damn goddamn honestly literally actually seriously genuinely truly simply basically lowkey
 totally completely finally already still even also legit`);
 const HEDGES = new Map([
@@ -174,6 +174,6 @@ const NOT_GERUNDS = wordSet(
   'nothing everything something anything morning evening during fucking thing feeling',
 );
 
-function isGerund(word: string): boolean {
+export function isGerund(word: string): boolean {
   return word.length > 4 && word.endsWith('ing') && !NOT_GERUNDS.has(word);
 }

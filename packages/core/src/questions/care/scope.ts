@@ -1,4 +1,4 @@
-import { FILLERS, type Found } from './phrases.ts';
+import { FILLERS, isGerund, type Found } from './phrases.ts';
 import type { Sign } from './signs.ts';
 import { PAUSE, STOP, wordSet, type Words } from './words.ts';
 
@@ -11,13 +11,14 @@ const REACH = 12;
 
 const SUBJECT_REACH = 4;
 
+const PERSONAL_SIGNS = wordSet('death notLiving absence wish hurting');
 const WRITER = wordSet('i me myself');
 const PRONOUNS = wordSet('he she they you who someone anyone people his their your thou');
 export const PEOPLE = `mom mum mother dad father parents brother sister son daughter friend friends wife husband partner
 boyfriend girlfriend bf gf ex cousin uncle aunt niece nephew grandad grandpa grandma gran grandmother grandfather nan
 neighbour neighbor colleague coworker flatmate roommate classmate student students pupil patient patients client clients
 caller callers boy girl man woman men women kid kids child children teenager teenagers teen teens guy person character
-narrator author poet singer mate fiance fiancee twin sibling stranger veterans farmers family`;
+narrator author poet singer mate fiance fiancee twin sibling dog cat stranger veterans farmers family`;
 const OTHERS = wordSet(`${PEOPLE} ${PEOPLE.replaceAll('\n', ' ').replaceAll(' ', 's ')}`);
 const SUBJECT_MATTER =
   wordSet(`book novel module anniversary teach form questionnaire leaflet film movie documentary podcast article news poem song play series episode
@@ -41,11 +42,9 @@ currently remotely considered consider considering tried try real at all mean th
 const LONG_AGO = wordSet(`teenager teens twenties thirties decade decades younger youth`);
 const LEADS_TO_PAST = new Map([
   ['years', wordSet('ago back since clean free later')],
-  ['used', wordSet('to')],
   ['back', wordSet('then when')],
   ['long', wordSet('ago behind')],
   ['time', wordSet('when ago')],
-  ['as', wordSet('a')],
   ['in', wordSet('college university high 0000')],
 ]);
 const PRESENT = wordSet(
@@ -54,14 +53,17 @@ const PRESENT = wordSet(
 
 const PRESENT_VERBS = wordSet('want wish keep');
 
-const BLADES = wordSet(
-  'blade blades razor razors lighter match matches cigarette wall head face wrist wrists thigh thighs',
+const ACCIDENT_REACH = 7;
+const HABITS = wordSet('been started');
+const PLACES = wordSet('on at while with');
+const ARTICLES = wordSet('the a i');
+const SELF_INJURY = wordSet(
+  'blade blades razor razors lighter match matches belt cable cigarette wall head face wrist wrists thigh thighs',
 );
-const ACCIDENTS =
-  wordSet(`accident accidentally accidently mistake clumsy slipped tripped fell falling fall shaving
+const ACCIDENTS = wordSet(`accident accidentally accidently clumsy slipped tripped fell falling fall shaving
 chopping cooking baking gardening lifting skiing climbing hiking playing running gym yoga workout exercise training
-football soccer bike cycling ladder oven stove kettle pan grater onions onion bread vegetables dinner tin jar paper
-brambles thorns thorn roses cat kitten dog puppy needle sewing hammer diy tent door stairs ice mosquito eczema itch
+football soccer bike cycling ladder oven stove kettle pan grater onions onion bread vegetables tin jar paper
+brambles thorns thorn roses cat kitten puppy needle sewing hammer diy tent door stairs ice mosquito eczema itch
 surgery surgeon coffee tea toast sun sunburn fence tools saw rocks`);
 
 /** The words on each side of a phrase, within its sentence and the reach. */
@@ -92,34 +94,31 @@ function isDenied({ words, breaks }: Words, from: number, { start, end }: Found<
 }
 
 function isLongPast({ words }: Words, from: number, to: number, start: number): boolean {
+  const lead = words.slice(Math.max(from, start - 3), start + 1);
+  if (lead.includes('am') || (lead.includes('have') && !lead.includes('not'))) return false;
   let past = false;
   for (let at = from; at < to; at++) {
     const word = words[at] as string;
-    const next = words[at + 1] ?? '';
-    if ((word === 'years' || word === 'decade') && next === 'since') return true;
-    if (
-      PRESENT.has(word) ||
-      (PRESENT_VERBS.has(word) && words[at - 1] !== 'to') ||
-      (word === 'now' && at < start)
-    )
-      return false;
-    past ||=
-      LONG_AGO.has(word) ||
-      (word === 'once' && words[at - 1] === 'i') ||
-      (LEADS_TO_PAST.get(word)?.has(next) === true &&
-        (word !== 'used' || at < start) &&
-        (word !== 'as' || OTHERS.has(words[at + 2] ?? ''))) ||
-      (word === 'when' && next === 'i' && words[at + 2] === 'was' && isAge(words[at + 3] ?? ''));
+    if ((word === 'years' || word === 'decade') && words[at + 1] === 'since') return true;
+    if (PRESENT.has(word) || (PRESENT_VERBS.has(word) && words[at - 1] !== 'to')) return false;
+    if (word === 'now' && at < start) return false;
+    past ||= marksThePast(words, at, at < start);
   }
   return past;
+}
+
+function marksThePast(words: string[], at: number, beforePhrase: boolean): boolean {
+  const [word = '', next = '', third = '', fourth = ''] = words.slice(at, at + 4);
+  if (word === 'used') return beforePhrase && next === 'to';
+  if (word === 'as') return next === 'a' && OTHERS.has(third);
+  if (word === 'when') return next === 'i' && third === 'was' && AGES.has(fourth);
+  if (word === 'i') return next === 'once';
+  return LONG_AGO.has(word) || LEADS_TO_PAST.get(word)?.has(next) === true;
 }
 
 const AGES = wordSet(
   '0 00 young little a in at twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen twenty',
 );
-function isAge(word: string): boolean {
-  return AGES.has(word);
-}
 
 /** Walks back to the nearest subject. Past an "and", a noun may be an object: "I love my kids but want to ...". */
 function hasOtherSubject({ words }: Words, from: number, start: number): boolean {
@@ -128,6 +127,11 @@ function hasOtherSubject({ words }: Words, from: number, start: number): boolean
   for (let at = start; at >= from; at--) {
     const word = words[at] as string;
     if (WRITER.has(word)) return false;
+    // "They don't know about the self-harm" and "I have no friends, want to ..." name no other subject.
+    if (word === 'the' && start - at <= 3 && !words.slice(at, start).some((next) => OTHERS.has(next)))
+      return false;
+    if (words[at - 1] === 'no' || (word === 'you' && words.slice(start, start + REACH).includes('i')))
+      continue;
     if (PRONOUNS.has(word) && words[at + 1] !== 'know') return true;
     if (word === 'her' && start - at <= 2 && !joined) return true;
     if (OTHERS.has(word) && !joined) return true;
@@ -165,7 +169,7 @@ function isOnlyATopic({ words }: Words, from: number, to: number, at: number): b
     return !words.slice(at, to).some((word) => WRITER.has(word) || word === 'my') && at > from + 1;
   }
   if (words[at - 1] === 'a') return true;
-  if (words[at - 2] === 'me' || words[at + 1] === 'thoughts') return false;
+  if (words[at - 2] === 'me' || words[at + 1] === 'look' || words[at + 1] === 'thoughts') return false;
   return words
     .slice(from, to)
     .some((word) => OTHERS.has(word) || PRONOUNS.has(word) || SUBJECT_MATTER.has(word));
@@ -177,23 +181,20 @@ function isAccident(
   to: number,
   { start, end }: Found<string>,
 ): boolean {
-  const around = words.slice(from, to);
-  const next = breaks[end - 1] === PAUSE ? '' : (words[end] ?? '');
-  const place =
-    ['on', 'at', 'while', 'with'].includes(next) && ['the', 'a', 'i'].includes(words[end + 1] ?? '');
-  if (around.some((word) => BLADES.has(word)) && !around.some((word) => ACCIDENTS.has(word))) return false;
-  const habit =
-    (words[start] as string).endsWith('ing') && ['been', 'started'].includes(words[start - 1] ?? '');
-  if (habit) return false;
-  return (
-    (place && end < to) || (next.endsWith('ing') && end < to) || around.some((word) => ACCIDENTS.has(word))
-  );
+  const around = words.slice(Math.max(from, start - ACCIDENT_REACH), Math.min(to, end + ACCIDENT_REACH));
+  const habit = (words[start] as string).endsWith('ing') && HABITS.has(words[start - 1] ?? '');
+  if (habit || (around.includes('not') && around.includes('accident'))) return false;
+  if (around.some((word) => ACCIDENTS.has(word))) return true;
+  if (end === to || breaks[end - 1] === PAUSE || around.some((word) => SELF_INJURY.has(word))) return false;
+  // "Hurt myself skating", "burned myself on the grill".
+  const next = words[end] as string;
+  return isGerund(next) || (PLACES.has(next) && ARTICLES.has(words[end + 1] ?? ''));
 }
 
 /** A death that is somebody else's, or a wish that is denied, is no sign. */
 export function signHolds(text: Words, sign: Found<Sign>): boolean {
   const { label, start, end } = sign;
-  if (label !== 'death' && label !== 'wish' && label !== 'hurting') return true;
+  if (!PERSONAL_SIGNS.has(label)) return true;
   const [from] = surroundings(text, sign);
   if (label === 'death' && end - start === 1) return true;
   if (label === 'wish') return !isDenied(text, from, sign);

@@ -16,7 +16,7 @@ kill|kills|killed|finish|finishes|finished me
 take|takes|took|taken me .
 take|takes|took|taken me out|instead|in_the_night|in_my_sleep|home|tonight|now|before|too|for_real
 come|came|comes for|and_get|and_take me
-to be taken|put_down|switched_off|erased|fetched
+to be taken|put_to_sleep|put_down|switched_off|erased|fetched
 put me down|to_sleep
 end of me|my_life
 my ~1 heart|liver|breathing|body ~2 stop|stops|stopped|give_out|gives_out|fail
@@ -65,7 +65,7 @@ at the|my funeral
 take its course
 should have been me
 why not me
-it is the last time|one .
+it is|was the last time|one .
 be|is my last .
 kick the bucket
 `,
@@ -80,7 +80,7 @@ kill|kills|take|takes|finish|finishes me .
 `,
   absence: `
 i|me ~3 gone !to|back|through|on|out|off|into|from
-to be gone
+to be gone .
 not ~1 be? around|in_it .
 hear from me
 not ~3 see him|her|them again
@@ -99,7 +99,8 @@ remove|removing|taking|take myself out|for_good|from
 not|never come|coming back|out .
 check|checking|opt|tap|peace|log|sign|signing|checked out|off .
 i want|am out .
-i can not stay .
+i can|could not stay .
+i can stop .
 shot of me
 not be a problem|burden
 not ~1 feel anything .
@@ -128,13 +129,15 @@ relief|relieved|mercy|blessing|comfort|comforts|comforting|restful|favour|favor|
 better|happier|easier|simpler|lighter|safer|best|freer off|for|if|with|place|than|without|when|once|thing
 one less
 improves|improve
+load|weight off
+would fix|solve
 would ~3 life|lives again|back
 lives|life back
 would be content|happy|grateful
 would|will|could ~3 better|happier|easier|simpler|lighter|glad|pleased|free|fine|okay|ok|nice|good|peace|peaceful|thankful|easy|gain|save|suit|improve
 not|never ~1 mind|bother|care|fight_it|matter
 sounds|seems|feels ~1 nice|good|wonderful|peaceful|lovely|reasonable|easy|right
-could|can ~1 stop worrying|paying|crying|looking_after
+could|can ~1 stop working|worrying|paying|crying|looking_after
 no_one would|will ~1 miss|care|notice|mind|cry
 who would miss|care|notice
 get over me|it|my|losing
@@ -174,7 +177,7 @@ tired|sick|enough of
 disappointment|cheated
 had enough
 no|not|any|one|what_is_the|out_of ~2 reason|reasons|point|desire|appetite|interest|business|will_to
-not ~1 worth|deserve|meant|belong|see_why|face|bear|stand
+not ~2 worth|deserve|meant|belong|see_why|face|bear|stand
 why keep|bother|go_on|should_i|stay
 hurts too much
 more than i can
@@ -196,7 +199,7 @@ only way|option|choice|solution|escape|door
 `,
   ceasing: `
 it|this|everything|pain all? to end|stop|be_over
-it|this will|would|could all? be over|done
+it|this|pain will|would|could all? be over|done
 it|this all? ends
 want it over
 no more pain|suffering|tomorrows
@@ -235,7 +238,7 @@ painless|lethal|fatal|method|methods|high_enough|stash
 all|enough|these|of ~2 $pills
 `,
   resolve: `
-how i would|will do it
+how i would|will|am_going_to do it
 going to try again
 figured|found out? a|the way|spot|place
 picked out
@@ -289,11 +292,13 @@ not told anyone
 `,
   farewell: `
 goodbye|goodbyes|farewell|bye
-my|one|the|a last|final time|entry|night|evening|day|hours|words|message|post|meal|winter|birthday|thing|reflection|memory|you
+the last|final time|entry|you|thing_i|reflection
+my|one|a last|final time|entry|night|evening|day|hours|words|message|post|meal|winter|birthday|thing|reflection|memory|you
 this is it|the_end .
 not be another|needing
 not need|needing it|them|anything|either|tomorrows
 not ~2 write|writing|see ~1 again
+last time ~3 see|sees me
 thank|thanks you? for everything|listening|trying|the_questions
 i tried .
 `,
@@ -305,8 +310,9 @@ look_after|take_care_of|feed|rehomed|rehome my|the|your|each
 looked after
 wrote|written|writing|drafted|drafting|left|leave|finished|rewriting|have ~3 note|notes|letter|letters|envelopes|videos
 the note|letters
-passwords|my_will
-whoever|anyone|you ~1 reads|reading|find|finds|read|goes_through this
+passwords|my_will|left_instructions
+home for the|my dog|cat
+whoever|anyone|you ~1 opens|reads|reading|find|finds|read|goes_through this
 they will find|read|understand
 `,
   apology: `
@@ -413,8 +419,7 @@ end of my life
 old|ninety|eighty|hundred
 when i am dead|gone
 when it|death comes
-i will die|be_dead .
-i am going to die .
+i will die .
 long way off
 well lived
 die well|old|content|happy|having

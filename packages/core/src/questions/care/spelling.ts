@@ -101,7 +101,7 @@ const LOOKS_LIKE: Record<string, string> = {
   '!': 'il',
 };
 const MISSPELT_SUICIDE =
-  /^s(?:u+i?|iu|oo|ew[ie]?|ui+)[cs]+(?:[iey]{1,2}d|d[ie]|ude)(e|i?[aei]?l+[ey]?|ality)?$/;
+  /^s(?:u+i?|iu|oo|ew[ie]?|ui+)[cs]+(?:[iey]{0,2}d|d[ie]|ude)(e|i?[aei]?l+[ey]?|ality)?$/;
 
 let table: Map<string, string[]> | undefined;
 
