@@ -1,8 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './access.ts';
 import { expect, test } from './fixtures.ts';
 import { begin, button, field, heading, openTab } from './steps.ts';
 import { standInForSpeech } from './voice-stand-ins.ts';
+
+test.use({ reducedMotion: 'reduce' });
 
 const handsFreeSwitch = (page: Page) => page.getByRole('switch', { name: /Hands-free/ });
 
@@ -78,11 +80,10 @@ test('a failure stops the flow, and is both spoken and shown', async ({ page, co
   await expect.poll(async () => (await said()).at(-1)).toContain(await page.getByRole('alert').innerText());
 });
 
-test('it has no axe violation, and hands its words over to the screen', async ({ page }) => {
+test('it is accessible, and hands its words over to the screen', async ({ page }) => {
   const { speech } = await onTheCushion(page);
   await speech.partial('So far');
-  const tags = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-  expect((await new AxeBuilder({ page }).withTags(tags).analyze()).violations).toEqual([]);
+  await expectAccessible(page, 'Hands-free');
   await button(page, 'Use the screen').click();
   await expect(field(page)).toHaveValue('So far');
   expect(await speech.isOpen()).toBe(false);

@@ -1,3 +1,4 @@
+import { expectAccessible } from './access.ts';
 import { expect, test } from './fixtures.ts';
 import { begin, button, field, reachReflect } from './steps.ts';
 import { standInForSpeech } from './voice-stand-ins.ts';
@@ -71,6 +72,25 @@ test('the last words of a long dictation stay in view', async ({ page }) => {
   await expect.poll(speech.isOpen).toBe(true);
   await speech.partial('and the rain went on '.repeat(100));
   await expect.poll(() => field(page).evaluate((area) => area.scrollTop)).toBeGreaterThan(0);
+});
+
+test.describe(() => {
+  test.use({ reducedMotion: 'reduce' });
+
+  test('the offer, the notice and the open microphone are accessible', async ({ page }) => {
+    const speech = await standInForSpeech(page, { model: 'downloadable' });
+    await begin(page);
+    await expect(button(page, OFFER)).toBeVisible();
+    await expectAccessible(page, 'Today with the offer');
+    await reachReflect(page);
+    await button(page, START).click();
+    await expect(button(page, 'Download')).toBeVisible();
+    await expectAccessible(page, 'Reflect with a notice');
+    await button(page, 'Download').click();
+    await button(page, START).click();
+    await expect.poll(speech.isOpen).toBe(true);
+    await expectAccessible(page, 'Reflect, listening');
+  });
 });
 
 test('the language is offered ahead of the first reflection', async ({ page }) => {

@@ -2,10 +2,13 @@ import { settle } from '@journal/core/testing/clock.ts';
 import { testCore } from '@journal/core/testing/test-core.ts';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AccessibilityInfo, Linking } from 'react-native';
+import { AccessibilityInfo, Linking, TextInput } from 'react-native';
 import { CoreContext } from '../../core-context';
 import { showCore } from '../../testing/render-app';
 import { MicButton } from './Microphone';
+
+// React Native's stand-in for TextInput lacks this method of the real one.
+Object.assign(TextInput.prototype, { setSelection: jest.fn() });
 
 async function press(name: string, role = 'button') {
   await fireEvent.press(screen.getByRole(role, { name }));
