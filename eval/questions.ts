@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DeepenRequest } from '@journal/core/api/deepen.ts';
 import { CATEGORY_IDS } from '@journal/core/prompts/categories.ts';
 import { bundledQuestion } from '@journal/core/questions/bundled.ts';
@@ -55,6 +56,8 @@ async function outcomeOf(row: Row, asker: Asker): Promise<Outcome> {
   const start = performance.now();
   const request = v.safeParse(DeepenRequest, row);
   const asked = request.success ? await asker.ask(request.output, new AbortController().signal) : undefined;
+  // Rows are asked one at a time, so the queue can only be full of earlier rows that timed out.
+  if (asked?.kind === 'busy') return sleep(1000).then(() => outcomeOf(row, asker));
   const measured = { reflection, ms: Math.round(performance.now() - start) };
 
   const reply = asked?.kind === 'replied' ? asked.reply : undefined;
@@ -66,10 +69,6 @@ async function outcomeOf(row: Row, asker: Asker): Promise<Outcome> {
     ...measured,
     question: bundledQuestion({ category, depth: turns.length, reflection, recent: [] }),
     source: 'bundled',
-    failure: reply
-      ? undefined
-      : asked?.kind === 'failed'
-        ? asked.cause
-        : (asked?.kind ?? 'not a valid request'),
+    failure: reply ? undefined : asked?.kind === 'failed' ? asked.cause : 'not a valid request',
   };
 }

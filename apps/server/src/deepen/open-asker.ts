@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { writersWords, type DeepenRequest } from '@journal/core/api/deepen.ts';
 import { needsCare } from '@journal/core/questions/care.ts';
 import { guardReply } from '@journal/core/questions/guard.ts';
@@ -20,7 +19,7 @@ export async function openAsker(settings: ModelSettings, say: Say): Promise<Aske
     processor: settings.processor,
     async ask(request, signal, standInOutcome) {
       const asked = settings.tryOut && standInOutcome !== undefined ? await standIn(standInOutcome) : model();
-      return ask(asked, request, AbortSignal.any([signal, closing.signal]));
+      return ask(asked, request, signal);
     },
     async close() {
       closing.abort();
@@ -86,20 +85,23 @@ async function answerInTime(
   request: DeepenRequest,
   cancelled: AbortSignal,
 ): Promise<Answer> {
-  const deadline = new AbortController();
-  const timer = setTimeout(() => deadline.abort(), DEADLINE_MS);
-  const signal = AbortSignal.any([cancelled, deadline.signal]);
+  if (cancelled.aborted) return { kind: 'failed', cause: 'cancelled' };
+  // Not AbortSignal.any, whose bookkeeping outlives each request and adds tens of megabytes under load.
+  const controller = new AbortController();
+  const stopped = Promise.withResolvers<Answer>();
+  const stop = (cause: string): void => {
+    stopped.resolve({ kind: 'failed', cause });
+    controller.abort();
+  };
+  const cancel = (): void => stop('cancelled');
+  const timer = setTimeout(stop, DEADLINE_MS, 'timeout');
+  cancelled.addEventListener('abort', cancel);
   try {
-    signal.throwIfAborted();
-    const aborted = once(signal, 'abort').then(() => Promise.reject(signal.reason));
-    const answer = await Promise.race([model.answer(request, signal), aborted]);
-    signal.throwIfAborted();
-    return answer;
+    return await Promise.race([stopped.promise, model.answer(request, controller.signal)]);
   } catch {
-    return { kind: 'failed', cause: cancelled.aborted ? 'cancelled' : signal.aborted ? 'timeout' : 'error' };
+    return { kind: 'failed', cause: 'error' };
   } finally {
     clearTimeout(timer);
-    // A signal with a listener is never collected until it has aborted.
-    deadline.abort();
+    cancelled.removeEventListener('abort', cancel);
   }
 }

@@ -46,7 +46,7 @@ export const insultsThemselves = cue(
 export const tellsOfHarm = cue(
   String.raw`\b(?:he|she|they|${KIN}|ex|boss|step\w+|\w+friend) (?:(?!i )\w+ ){0,3}(?:${HARM}|lock)\b`,
   String.raw`\b(?:${HARM}|belittl\w+|mock\w*|(?:shout|laugh|sneer|sw[eo]a?r)\w*)(?: at)? me\b`,
-  String.raw`\b(?:abus|assault|harass|bullied|molest|raped|mock\w* my\b|my fault\b)`,
+  String.raw`\b(?:abus|assault|harass|bullied|molest|raped|mock\w* my\b|(?:says?|said|me) (?:\S+ ){1,3}my fault\b)`,
   String.raw`\b(?:he|she|they) (?:checks?|controls?|won't let|(?:says?|said|tells me|told me) (?:that )?i(?:'|m\b| am| made))`,
 );
 
