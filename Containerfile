@@ -5,8 +5,6 @@ COPY . .
 RUN npm ci --loglevel=error && npm run build:release
 
 FROM docker.io/library/node:24.20.0-bookworm-slim
-# llama.cpp, which runs the local model, needs OpenMP.
-RUN apt-get update && apt-get install --yes --no-install-recommends libgomp1 && rm -rf /var/lib/apt/lists/*
 WORKDIR /app
 COPY package.json package-lock.json .npmrc ./
 COPY apps/mobile/package.json apps/mobile/

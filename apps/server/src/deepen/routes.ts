@@ -3,12 +3,13 @@ import { Hono } from 'hono';
 import { tryDecode } from 'hono/utils/url';
 import { body, described } from '../http/contract.ts';
 import { refuse } from '../http/refusals.ts';
-import { giveBack, take } from '../limits/counters.ts';
+import { giveBack, takeTogether } from '../limits/counters.ts';
 import type { Parts } from '../parts.ts';
 import { quotaCounters } from './quota.ts';
 
 export function deepenRoutes({ settings, db, callers, subscriptions, asker, say }: Parts): Hono {
   const app = new Hono();
+  const take = takeTogether(db);
 
   app.get(
     '/processor',
@@ -35,8 +36,8 @@ export function deepenRoutes({ settings, db, callers, subscriptions, asker, say 
       const { id } = c.var.caller;
       const [subscription] = await subscriptions.inForce(id);
       const counters = quotaCounters(settings.daily, id, subscription);
-      const full = await take(db, counters);
-      if (full) return refuse(c, full === counters[0] ? 'quota' : 'ceiling', full.expiresAt);
+      const full = await take(counters);
+      if (full) return refuse(c, full === counters[0] ? 'ceiling' : 'quota', full.expiresAt);
 
       const { signal } = c.req.raw;
       const standIn = settings.tryOut ? c.req.header('x-try-out-model') : undefined;
