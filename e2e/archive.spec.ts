@@ -1,4 +1,5 @@
 import { sampleJournal, sampleSession } from '@journal/core/testing/sample-journal.ts';
+import { goPremium } from './account-steps.ts';
 import { daysAgo, importSessions, row, searchField } from './archive-steps.ts';
 import { expect, test } from './fixtures.ts';
 import { begin, button, field, heading, openTab } from './steps.ts';
@@ -18,17 +19,8 @@ const twoSessions = () => [
   }),
 ];
 
-/** Leaves in the journal what a purchase would, and opens the app again where it cannot be checked. */
 async function becomePremium(page) {
-  await page.route('**/entitlements', (route) => route.abort());
-  const entitlement = JSON.stringify({ premium: true, checkedAt: new Date().toISOString(), userId: null });
-  const worker = page.workers().find((running) => running.url().endsWith('/journal-worker.js'));
-  await worker.evaluate((data) => globalThis.onmessage({ data }), {
-    id: 0,
-    sql: "INSERT OR REPLACE INTO settings VALUES ('entitlement', ?)",
-    params: [entitlement],
-  });
-  await page.reload();
+  await goPremium(page);
   await openTab(page, 'Archive');
   await expect(searchField(page)).toBeVisible();
 }
@@ -85,7 +77,9 @@ test('search narrows by category, and shows an edit at once', async ({ page }) =
   await expect(page.getByTestId('match')).toHaveText('cafeteria');
 });
 
-test('the calendar jumps to a day, and the list draws only what is near', async ({ page }) => {
+test('the calendar jumps to a day, and the list keeps its place and draws only what is near', async ({
+  page,
+}) => {
   await importSessions(page, [...sampleJournal({ count: 730, lastDay: '2025-12-31' }), ...twoSessions()]);
   await becomePremium(page);
   await row(page, 'Choose a year').click();
@@ -99,6 +93,12 @@ test('the calendar jumps to a day, and the list draws only what is near', async 
     await page.mouse.wheel(0, 5000);
     await expect(row(page, /^2 Jan ·/)).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0] });
+  await row(page, /^2 Jan ·/).click();
+  await button(page, 'Edit reflection 1').click();
+  await field(page).fill('Changed while the list was covered.');
+  await button(page, 'Save').click();
+  await button(page, 'Back').click();
+  await expect(row(page, /^2 Jan ·/)).toBeInViewport();
   expect(await row(page, / turns?\b/).count()).toBeLessThan(40);
 });
 

@@ -20,7 +20,7 @@ export function BackupReminder(): ReactElement | null {
 }
 
 export function NothingFound(): ReactElement {
-  return <Blank title="Nothing found" message="Try fewer words, or only the beginning of one." />;
+  return <Blank title="Nothing found" message="Try fewer words, or the start of one." />;
 }
 
 /** What ends the list: that it is empty, or that more is kept than the plan shows. */

@@ -17,6 +17,7 @@ import { Calendar, type Place } from './Calendar';
 import { monthTitle } from './month-title';
 import { isSearch, LockedSearch, NOTHING_SOUGHT, SearchControls } from './SearchControls';
 import { SessionRow } from './SessionRow';
+import { WhileInFront } from './WhileInFront';
 
 const LIST_PAGE = 100;
 // Rows are replaced wholesale by a search or a jump, so holding one of them in place would move the header.
@@ -82,21 +83,23 @@ export function ArchiveScreen(): ReactElement {
 
   return (
     <Screen aboveTabs scrolls={false}>
-      <FlashList
-        ref={list}
-        data={calendar === undefined ? undefined : rows}
-        renderItem={renderRow}
-        keyExtractor={idOf}
-        onEndReached={more}
-        onEndReachedThreshold={searching ? 1 : 4}
-        maintainVisibleContentPosition={FREE_TO_MOVE}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          searching ? isEmpty ? <NothingFound /> : null : rows && <ListEnd isEmpty={calendar === null} />
-        }
-      />
+      <WhileInFront>
+        <FlashList
+          ref={list}
+          data={calendar === undefined ? undefined : rows}
+          renderItem={renderRow}
+          keyExtractor={idOf}
+          onEndReached={more}
+          onEndReachedThreshold={searching ? 1 : 4}
+          maintainVisibleContentPosition={FREE_TO_MOVE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          ListHeaderComponent={header}
+          ListFooterComponent={
+            searching ? isEmpty ? <NothingFound /> : null : rows && <ListEnd isEmpty={calendar === null} />
+          }
+        />
+      </WhileInFront>
       <Announcement text={searching && isCurrent && rows ? found(rows.length) : null} />
     </Screen>
   );
