@@ -16,7 +16,7 @@ export function Benefits({ quotas }: Pick<Catalogue, 'quotas'>): ReactElement {
     : 'AI questions up to a daily cap';
   const benefits = {
     'Go on for longer': `${cap}, in place of ${FREE.aiQuestionsPerSession} a session. They need your words to be sent, and you are asked first.`,
-    'Your whole archive': `Search it, and read past ${FREE.archiveDays} days.`,
+    'Your whole archive': `Read and search every session, not only the last ${FREE.archiveDays} days.`,
     'Choose your category': 'Stay with one theme for a while.',
   };
   return (

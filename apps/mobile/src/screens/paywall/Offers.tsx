@@ -9,7 +9,7 @@ import { space, useColors } from '../../ui/theme';
 const NAMES = { day: 'Daily', week: 'Weekly', month: 'Monthly', year: 'Yearly' };
 
 /** "$4.99 a month", "$12.99 every 3 months" */
-export function priceOf({ price, period }: Offer): string {
+function priceOf({ price, period }: Offer): string {
   return period.count === 1
     ? `${price} a ${period.unit}`
     : `${price} every ${count(period.count, period.unit)}`;

@@ -14,7 +14,7 @@ import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { Benefits } from './Benefits';
-import { Offers, priceOf } from './Offers';
+import { Offers } from './Offers';
 
 export function PaywallScreen({ navigation }: RouteProps<'Paywall'>): ReactElement {
   const { account } = useCore();
@@ -51,16 +51,11 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>): ReactEleme
         <>
           {message !== null && <Notice alert message={message} />}
           {chosen && (
-            <>
-              <Text variant="caption" tone="soft" centered>
-                {busy ? 'One moment' : `${priceOf(chosen)}, until you cancel`}
-              </Text>
-              <Button
-                label="Buy"
-                disabled={busy}
-                onPress={() => run(async () => BUY_MESSAGES[await account.buy(chosen.id)])}
-              />
-            </>
+            <Button
+              label={busy ? 'One moment' : 'Buy'}
+              disabled={busy}
+              onPress={() => run(async () => BUY_MESSAGES[await account.buy(chosen.id)])}
+            />
           )}
         </>
       }
