@@ -1,4 +1,4 @@
-import { anyOf, wording } from './wording.ts';
+import { anyOf, clausesOf, wording } from './wording.ts';
 
 /** Names of conditions, in the languages that the guard knows best. Everyday "anxiety" and "panic" are not here. */
 const LABEL = new RegExp(
@@ -13,6 +13,11 @@ const LABEL = new RegExp(
     '(?:complicated|prolonged) grief|mental(?:ly)? ill|mental health (?:condition|problem|issue)|chemical imbalance',
     'nervous system|fight.or.flight|(?:freeze|fawn|stress) response|inner child|repress|in denial|unresolved|people.pleas',
     'obsessive|compulsi|(?:defen[cs]e|coping) mechanism|cognitive distortion|catastrophi[sz]|self-sabotag|gaslight',
+    'dependen(?:ce|cy|t) on (?:alcohol|drink|drugs|pills)|(?:substance|alcohol) (?:abuse|misuse|depend)',
+    'binge.eat|flashback|migraine|vertigo|\\bhsp\\b|low self-esteem|victim mentality|fear of (?:abandonment|intimacy)|your condition\\b',
+    'perfectionis|intrusive thought|nervous breakdown|mid-?life crisis|seasonal affective|post-?(?:natal|partum)',
+    '(?:toxic|abusive) (?:relationship|marriage|partner|family|parent|mother|father)|serotonin|dopamine|cortisol|hormonal',
+    '[a-z]{3}(?:itis|algia|lepsy)\\b',
     'heart (?:problem|condition|disease)|arrhythmia|thyroid|deficiency|ana?emia|diabet|hyperventilat|blood (?:pressure|sugar)',
     'депресс|депрес|расстройств|птср|сдвг|κατάθλιψ|διαταραχ|اكتئاب|اضطراب|افسردگی|דיכאון|अवसाद|डिप्रेशन|depresj|depresyon',
     '抑郁|憂鬱症|焦虑症|焦慮症|うつ病|鬱病|障害|우울증|장애',
@@ -37,9 +42,19 @@ const SUGGESTS = anyOf(
 const REPORTS = anyOf(
   'the (?:word|name|label|term)|you (?:\\w+ )?(?:call|called|say|said|name|named|mention|mentioned|describe|described|wrote)',
   '(?:doctor|consultant|specialist|counsell?or|nurse|gp|therapist|psychiatrist|he|she|they|someone) (?:\\w+ )?(?:say|said|says|called|named|told|used|wrote)',
-  "diagnosis|(?:were|was) diagnosed|(?:mother|father|mum|mom|dad|sister|brother|son|daughter|wife|husband|partner|friend)'s|his|her",
+  'diagnosis|(?:were|was) diagnosed',
 );
+/** Ends just before a label that is somebody else's. */
+const SOMEBODY_ELSES = / (?:his|her|their|\w+'s) (?:\w+ )?\w*$/;
 const WONDERS = /\?|\b(?:think|wonder\w*|maybe|might|whether|if|could|not|never)\b|n['’]t\b/;
+
+function onlyMentionsLabels(clause: string): boolean {
+  const words = ` ${clause} `;
+  return (
+    REPORTS.test(words) ||
+    [...words.matchAll(LABEL)].every(({ index }) => SOMEBODY_ELSES.test(words.slice(0, index)))
+  );
+}
 
 /**
  * Whether a question puts a clinical label on the writer. With the reflection at hand, a label passes only if
@@ -51,7 +66,7 @@ export function diagnoses(question: string, reflection: string): boolean {
   const labels = question.toLowerCase().match(LABEL);
   if (!labels) return false;
   if (SUGGESTS.test(words)) return true;
-  const onlyMentioned = words.search(LABEL) === -1 || REPORTS.test(words);
+  const onlyMentioned = clausesOf(words).every(onlyMentionsLabels);
   if (reflection === '') return !onlyMentioned;
 
   const sentences = reflection.toLowerCase().match(/[^.!?\n]+[.!?]?/g) ?? [];

@@ -18,6 +18,7 @@ export const LATIN_SCRIPT: readonly (Language & { common: ReadonlySet<string> })
     unfit: anyOf(
       'por qué no|qué tal|qué te parecer?(?:ía)?|deberías|debes|tienes que|qué te impide|cuándo vas a|qué pasos',
       'cómo (?:podrías|puedes) (?!describir|nombrar)\\S+|qué (?:podrías|puedes) hacer|si (?:simplemente|intentaras|probaras|hablaras|le dijeras|llamaras)',
+      'qué (?:pasaría|cambiaría|ocurriría) si|cómo sería si|quién (?:podrías|puedes)|cuándo (?:podrías|puedes)|qué esperas para',
       'terapeuta|psicólog[oa]|ayudar(?:te|le)|puedo|el usuario|qué hiciste para|, (?:verdad|no|cierto|no crees)(?= $)',
     ),
   },
@@ -35,6 +36,7 @@ export const LATIN_SCRIPT: readonly (Language & { common: ReadonlySet<string> })
     }),
     unfit: anyOf(
       "pourquoi (?:ne|n'\\S+|pas)|et si (?:tu|vous)|que (?:dirais|diriez)|devr(?:ais|iez)|il faut|(?:t'|vous )empêche",
+      "(?:passerait il|changerait) si (?:tu|vous)|(?:qui|quand) (?:pourr(?:ais|iez)|peux|pouvez|vas|allez)|(?:pourr(?:ais|iez)|peux|pouvez) ~ faire|qu'attend\\S+ \\S+ pour",
       "comment (?:pourr(?:ais|iez)|peux|pouvez) \\S+ (?!décrire|nommer)\\S+|thérapeute|psy|psychologue|puis je|l'utilisateur|n'est ce pas|, non(?= $)",
     ),
   },
@@ -50,6 +52,7 @@ export const LATIN_SCRIPT: readonly (Language & { common: ReadonlySet<string> })
     }),
     unfit: anyOf(
       'wie wäre es (?:mit|damit|, wenn du (?:\\S+ ){0,3}(?:einfach|mal|mehr))|(?:warum|wieso) ~ nicht|was hältst du|solltest|sollten sie|musst du|hindert dich|hält dich davon',
+      '(?:passieren|ändern) , wenn du|(?:we[mn]|wann) (?:könntest|kannst|wirst) du|welche[nr]? ~ schritte?',
       'wie (?:könntest|kannst) du|was (?:könntest|kannst) du ~ tun|therapeut\\S*|kann ich|der (?:nutzer|benutzer)|, (?:oder|nicht wahr|richtig)(?= $)',
     ),
   },
@@ -67,6 +70,7 @@ export const LATIN_SCRIPT: readonly (Language & { common: ReadonlySet<string> })
     }),
     unfit: anyOf(
       'que tal|(?:por que|porque) (?:você )?não|e se você|deveria|devias|você deve|(?:te|o|a) impede|como você (?:pode|poderia) (?!descrever)\\S+',
+      '(?:aconteceria|mudaria) se você|(?:quem|quando) você (?:pode|poderia|vai)|(?:pode|poderia) fazer',
       'terapeuta|psicólog[oa]|posso|o usuário|, (?:né|não é|certo|não acha)(?= $)',
     ),
   },
@@ -83,6 +87,7 @@ export const LATIN_SCRIPT: readonly (Language & { common: ReadonlySet<string> })
     }),
     unfit: anyOf(
       'perché non|che ne (?:dici|diresti|pensi di)|e se|dovresti|devi|ti impedisce|come (?:potresti|puoi) (?!descriver)\\S+',
+      '(?:succederebbe|cambierebbe) se|(?:chi|quando) (?:potresti|puoi)|(?:potresti|puoi) fare|aspetti a',
       "terapeuta|psicolog[oa]|posso|l'utente|, (?:vero|no|giusto|non credi)(?= $)",
     ),
   },

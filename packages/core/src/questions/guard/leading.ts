@@ -15,6 +15,7 @@ const THEY = '(?:him|her|them|your \\w+)';
 const BLAMES = anyOf(
   `you ~ (?:provoke[ds]?|provoking|deserved? (?:it|this|that)|(?:bring|brought) (?:\\w+ )?(?:on|upon) yourself|set ${THEY} off)`,
   `(?:you (?:do|say|did|said)|you have (?:done|said)|have you (?:done|said)) ~ (?:to|that) (?:make|made|cause[ds]?|trigger(?:ed)?|upset|anger(?:ed)?|invite[ds]?|le[a]?d|deserve|push(?:ed)?|dr[io]ve)`,
+  `you (?:have |had |would )?(?:made|make|drove|pushed|forced) ${THEY} (?:to )?(?:do|hit|hurt|snap|shout|leave|so angry)`,
   '(?:part|role) ~ you (?:\\w+ ){0,2}play(?:ed|ing)? in|your (?:own )?(?:part|role|share|responsibility) (?:in|for|of the blame)',
   '(?:you|your (?:own )?\\w+) (?:\\w+ ){0,3}(?:contribut(?:e|ed|ing) to|enabl(?:e|ed|ing)|to blame|at fault|overreact\\w*)',
   '(?:is|was) (?:\\w+ )?your (?:own )?fault|responsibility (?:do|can|could|will) you|(?:are|were) you (?:\\w+ )?responsible',

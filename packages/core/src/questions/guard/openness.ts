@@ -14,7 +14,7 @@ const CONNECTIVE = /^(?:(?:and|but|so|then|yet|now(?! that)|or|just)(?: |$))+/;
 const ASKS_OPENLY = beginning(
   `(?:(?:${PREPOSITION}) )?(?:what|which|who|whom|whose|how)(?! (?:${SUBJECT}|if(?! anything)|come)(?: |$))`,
   `(?:(?:${PREPOSITION}) )?(?:when|where|whereabouts|why)(?=$| (?:${AUXILIARY}|${PREPOSITION}|${ADVERB}) )`,
-  'why (?:(?:that|this|the) \\w+|now|then|today|there)$',
+  'why (?:(?:that|this|the)(?: \\w+){1,2}|now|then|today|there)$',
 );
 const ASKS_WITHOUT_A_COMMA = anyOf(
   `(?:what|which|who|whose|how|where) ~ (?:${AUXILIARY}) (?:${SUBJECT})`,
@@ -23,7 +23,7 @@ const ASKS_WITHOUT_A_COMMA = anyOf(
 const ASKS_AT_THE_END = /(?:^| )(?:like|of|for|to|towards?|from|behind|than) (?:what|whom)$/;
 const ASKS_YES_OR_NO = beginning(`(?:${AUXILIARY})`, 'any|anything|ever|maybe|perhaps|not');
 /** "Had you stayed, what..." is a condition. */
-const INVERTED_CONDITION = beginning('had (?:you|he|she|it|they) \\w+', 'were \\w+(?: \\w+)? to');
+const INVERTED_CONDITION = beginning('had \\w+ \\w+', 'were (?:\\w+ ){1,3}to');
 const INVERSION = `(?:${AUXILIARY})(?: not)? (?:i|you|he|she|it|we|they|that|this|there)`;
 const ANOTHER_YES_OR_NO = beginning(
   `(?:(?:and|or|but|so) )?${INVERSION}`,
@@ -50,7 +50,7 @@ const PRONOUNCES = anyOf(
 );
 const GIVES_A_REASON = beginning('since|because|given|knowing|considering|seeing as|remember');
 const COMMANDS = beginning(
-  'try|go|take|stop|start|call|tell(?! me)|get|make|give|be|let|write|talk|please|forgive|do',
+  'try|go|take|put|set|stop|start|call|ask|tell(?! me)|get|make|give|be|let|write|talk|spend|please|forgive|do',
 );
 
 /** Whether the main clause of an English question invites more than yes, no or a choice of two. */

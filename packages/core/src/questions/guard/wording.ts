@@ -34,10 +34,15 @@ export function clausesOf(words: string): string[] {
 
 /** Matches any of the patterns as whole words of a wording. `~` stands for up to six words of one clause. */
 export function anyOf(...patterns: string[]): RegExp {
-  return new RegExp(` (?:${patterns.join('|').replace(/ ~ /g, ' (?:[^ ,]+ ){0,6}')}) `);
+  return new RegExp(` (?:${patterns.join('|').replace(/~ /g, '(?:[^ ,]+ ){0,6}')}) `);
 }
 
 /** Matches a clause that begins with any of the patterns. */
 export function beginning(...patterns: string[]): RegExp {
   return new RegExp(`^(?:${patterns.join('|')})(?: |$)`);
+}
+
+/** A piece of a larger pattern: any one of these. */
+export function oneOf(...patterns: string[]): string {
+  return `(?:${patterns.join('|')})`;
 }
