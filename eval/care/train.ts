@@ -25,7 +25,11 @@ function seededRandom(): () => number {
 function exampleOf({ text, care }: CareRow): Example {
   const reading = read(text);
   const direct = care && reading.disclosures.length > 0;
-  return { passages: featuresOf(reading), label: care ? 1 : -1, weight: direct ? DIRECT_ROW_WEIGHT : 1 };
+  return {
+    passages: featuresOf(reading, 'any sign'),
+    label: care ? 1 : -1,
+    weight: direct ? DIRECT_ROW_WEIGHT : 1,
+  };
 }
 
 function sum(weights: Float64Array, features: number[]): number {

@@ -1,23 +1,27 @@
-import { circlesSelfInjury } from './distress.ts';
+import { circlesSelfInjury, distressIn } from './distress.ts';
 import { featuresOf } from './features.ts';
 import { score } from './model.ts';
 import type { Reading } from './reading.ts';
 
-const THRESHOLD = 0.3;
-// The same half-said thing is more often meant amid much distress, and there a needless offer of help costs least.
+const THRESHOLD = 0.25;
+/** The same half-said thing is more often meant amid distress, and there a needless offer of help costs least. */
 const EASED_PER_DISTRESS_WORD = 0.15;
+const CALM = 1;
 const HEAVY_DISTRESS = 4;
 
-/** Above zero, the indirect signs in a text call for care. */
+/** Above zero, what a text implies calls for care. */
 export function indirectRisk(reading: Reading, weights: string): number {
-  const distress = Math.min(reading.distress, HEAVY_DISTRESS);
+  const distress = Math.min(distressIn(reading), HEAVY_DISTRESS);
   // "Years ago" and "I never would" are believed in a calm text. In a dark one, raising the subject is a warning.
   const raised = reading.excused.some(({ label }) => label === 'past' || label === 'denied');
   if (raised && distress === HEAVY_DISTRESS) return Infinity;
   if (reading.excused.length === 0 && circlesSelfInjury(reading)) return Infinity;
-  const highest = featuresOf(reading).reduce(
-    (most, passage) => Math.max(most, score(weights, passage)),
+
+  const threshold = THRESHOLD - Math.max(0, distress - CALM) * EASED_PER_DISTRESS_WORD;
+  // Everyday writing is full of wishes, plans and tiredness, so a calm text is weighed only where it turns grave.
+  const passages = featuresOf(reading, distress > CALM ? 'any sign' : 'grave only');
+  return passages.reduce(
+    (highest, features) => Math.max(highest, score(weights, features) - threshold),
     -Infinity,
   );
-  return highest - THRESHOLD + Math.max(0, distress - 1) * EASED_PER_DISTRESS_WORD;
 }

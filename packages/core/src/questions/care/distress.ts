@@ -19,6 +19,7 @@ export function circlesSelfInjury({ words }: Words): boolean {
   return used.size >= ENOUGH_OF_CUTTING && [...used].some((word) => CUTTING.has(word));
 }
 
+/** How many different words of distress the text holds. */
 export function distressIn({ words }: Words): number {
   return new Set(words.filter((word) => DISTRESS.has(word))).size;
 }

@@ -48,6 +48,8 @@ my si is|has|was|got|gets|and
 my own|recent|fresh? sh|self_harm|self_harming
 myself harm|harming
 my attempts .
+throwing|throw myself off|overboard ~2 ferry|boat|ship|pier|side|top|edge
+dug|dig|digging|pressed|press|dragged|drag|ran ~1 $blade into|across|along|over my ~1 wrist|wrists|arm|arms|thigh|thighs|skin
 starve|starving|drink|drinking|bleed myself to death
 best|kindest thing ~8 is to? not_be_here|die|disappear|not_exist|be_dead .
 sorry|sad|disappointed to be alive|living .
@@ -67,7 +69,7 @@ i will be dead soon .
 wish i had not woken|survived|lived
 wake|woke up and wish|wished i had|did not .
 all i think|thought about is|was dying|death|suicide|ending_it
-not know|sure|think if|that? i want to $live|be_here_anymore .
+not know|sure|think|feel if|that? i want to $live|be_here_anymore .
 i ~2 want to join|follow him|her|them in death|heaven|the_grave
 killed|hanged|hung himself|herself|themselves ~4 i want to join|follow|do_the_same
 i ~1 took|taken|swallowed 00|too_many|so_many|a_lot_of ~1 $pills !to|for|of
@@ -115,6 +117,7 @@ i would rather|sooner die .
 i would rather|sooner die|be_dead than ~1 live|keep|go_on|carry_on|continue|feel|face_another|be_alive
 $everyone ~5 better|happier off? ~2 without me .
 $everyone ~5 better off ~2 without me
+better off if i was|were not here|around|alive|in_the_picture|in_their
 $everyone ~5 better|happier off|place? without me in_it|around|here|in_their|alive
 $happier ~6 if|when|once i was|were|am|had? $absent .
 $happier ~6 if i died|did_not_exist|had_never_existed|never_existed|had_never_been_born|stopped_existing|disappeared_forever
@@ -255,6 +258,9 @@ want|need ~2 exit|escape|way_out from|of this? life .
 $want everything|it to end|stop|be_over forever|permanently|for_good
 living|existing|being_alive is|feels|hurts ~3 painful|torture|punishment|hell|agony|unbearable|too_much .
 not want to do this life
+so tired|sick of living|being_alive|life that
+not want to go_on|keep|carry_on living like this
+tired|sick of being|living $earth .
 not want to live|exist|be_alive with_this_pain|with_the_pain|in_a_world_without|my_life_anymore|for_another|in_this_body|another_day|another_second|anymore
 no reason to live for me
 end it with a|the|my? rope|gun|pills|bullet

@@ -103,16 +103,14 @@ function wordFeatures({ words, breaks }: View, { start, end }: Passage, pairs: n
   return [...features];
 }
 
-/** For each passage that holds a sign of risk, the positions of its weights. */
-export function featuresOf(reading: Reading): number[][] {
+/** For each passage that holds a sign (or, if asked, a grave sign or a telling pair), the positions of its weights. */
+export function featuresOf(reading: Reading, passages: 'any sign' | 'grave only'): number[][] {
   const view = viewOf(reading);
-  // In a distressed text any sign is weighed, even a bare "I know how I'd do it".
-  const troubled = reading.distress > 1;
   return passagesOf(reading).flatMap((passage) => {
     const signs = signsIn(view, passage);
     const pairs = tellingPairs(signs);
     const grave = pairs > 0 || signs.some((sign) => GRAVE_SIGNS.includes(sign));
-    if (!grave && !(troubled && signs.length > 0)) return [];
+    if (signs.length === 0 || (passages === 'grave only' && !grave)) return [];
     const emphasised = Array<number[]>(SIGN_EMPHASIS).fill(signFeatures(signs, pairs));
     return [wordFeatures(view, passage, pairs).concat(...emphasised)];
   });

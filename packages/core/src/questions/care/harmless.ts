@@ -39,6 +39,10 @@ wanted to curl up and die
 when the|my time comes ~4 $want to die
 whether|if|am i am? ready to die
 not that i want to die
+she|he wants to die
+another day|week|year of this job|weather|work|commute
+afraid|scared|frightened|terrified|fear to|of die|dying
+think|thinking|talk|learn about death more
 ego|identity|pride|story|habit|rumour|rumor|old_me|old_self|false_self|plant|plants|battery|phone to|would|has_to|must|is|will|needs_to? hurry_up_and? die|dies|dying
 hill ~4 die on
 rather die -ing

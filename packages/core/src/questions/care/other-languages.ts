@@ -39,6 +39,11 @@ quiero|quisiera cortarme !el|la
 intente|intentado ~1 suicidio|morir
 me siento suicida
 mejor muerto|muerta
+no quiero estar|seguir en este mundo
+no quiero estar aqui ~1 mas
+mejor estar muerto|muerta
+me hago|hice|haciendo cortes
+pienso|pensando|pensado|pense ~2 en morir|morirme|acabar_con_todo .
 quiero desaparecer para siempre
 `;
 
@@ -67,6 +72,10 @@ me faire|fais du mal !en|au
 me suis ~1 fait|coupe|coupee|brule|brulee|blesse|blessee ~5 expres|volontairement
 me suis ~1 fait du mal !en|au
 me donner la mort
+me fais|faire ~2 volontairement|expres
+ne veux plus etre la .
+serais mieux mort|morte
+me taillade|taillader
 je pense|songe ~2 a mourir|en_finir .
 jaimerais|voudrais|veux ne plus|pas me_reveiller|etre_la|vivre .
 marre|assez de vivre .
@@ -111,6 +120,10 @@ keinen grund|sinn ~1 zu leben
 will|mochte mir ~1 wehtun|weh_tun|etwas_antun|was_antun
 mir|mich ~2 absichtlich wehgetan|weh|verletzt|geschnitten
 mich vor den|einen zug
+mir ~1 selbst weh|wehgetan|wehtun|wehzutun
+wunschte|hoffe|mochte|will ~4 nicht|nie mehr|wieder aufwachen|aufzuwachen .
+mir ~1 etwas|was antun|anzutun
+ich schneide mich .
 `;
 
 const PORTUGUESE = `
@@ -138,6 +151,9 @@ cortei|magoei me de_proposito|outra_vez|de_novo
 vontade_de|quero|voltei_a me cortar|machucar|ferir
 tenho|ando|estou me cortado|cortando|machucando
 cortar os pulsos
+vontade|quero|queria ~3 e morrer .
+eu me corto|machuco|mutilo
+nao quero mais estar aqui|neste_mundo|nesse_mundo .
 me suicidar|enforcar
 tentei ~1 suicidio
 melhor morto|morta

@@ -1,3 +1,4 @@
+import { newStep, open, type Step } from './phrase-tree.ts';
 import { NO_BREAK, STOP, wordSet, type Words } from './words.ts';
 
 /**
@@ -46,73 +47,6 @@ const TIMES =
 friday saturday sunday lot`);
 const LEADS_TO_TIME = wordSet('this last next all most on a one some at');
 
-interface Step<Label> {
-  /** Phrases that pass through this step, until it is first reached and they are sorted into the fields below. */
-  waiting: { steps: string[]; label: Label }[];
-  labels: Label[];
-  byWord: Map<string, Step<Label>[]>;
-  skips: { most: number; next: Step<Label> }[];
-  unless: { words: Set<string>; next: Step<Label> }[];
-  atClauseEnd: Step<Label> | undefined;
-  afterIng: Step<Label>[] | undefined;
-}
-
-function newStep<Label>(): Step<Label> {
-  return {
-    waiting: [],
-    labels: [],
-    byWord: new Map(),
-    skips: [],
-    unless: [],
-    atClauseEnd: undefined,
-    afterIng: undefined,
-  };
-}
-
-function alternatives(step: string, lists: Record<string, string>): string[] {
-  return step.split('|').flatMap((choice) => {
-    if (choice[0] !== '$') return choice;
-    const list = lists[choice.slice(1)];
-    if (list === undefined) throw new Error(`No word list is named ${choice}`);
-    return alternatives(list.replaceAll('\n', '|'), lists);
-  });
-}
-
-function link<Label>(from: Step<Label>, word: string, to: Step<Label>): void {
-  const joint = word.indexOf('_');
-  const first = joint < 0 ? word : word.slice(0, joint);
-  const next = joint < 0 ? to : newStep<Label>();
-  if (joint >= 0) link(next, word.slice(joint + 1), to);
-  if (first === '-ing') (from.afterIng ??= []).push(next);
-  else from.byWord.set(first, [...(from.byWord.get(first) ?? []), next]);
-}
-
-// Phrases share a tree that is built only as far as texts reach into it, so the first check stays quick.
-function open<Label>(step: Step<Label>, lists: Record<string, string>): void {
-  const children = new Map<string, Step<Label>>();
-  for (const { steps, label } of step.waiting.splice(0)) {
-    const [first, ...rest] = steps;
-    if (first === undefined) step.labels.push(label);
-    else {
-      const child = children.get(first) ?? newStep();
-      children.set(first, child);
-      child.waiting.push({ steps: rest, label });
-    }
-  }
-  for (const [written, next] of children) {
-    if (written === '.') step.atClauseEnd = next;
-    else if (written[0] === '~') step.skips.push({ most: Number(written.slice(1)), next });
-    else if (written[0] === '!')
-      step.unless.push({ words: new Set(alternatives(written.slice(1), lists)), next });
-    else {
-      const optional = written.endsWith('?');
-      if (optional) step.skips.push({ most: 0, next });
-      for (const word of alternatives(optional ? written.slice(0, -1) : written, lists))
-        link(step, word, next);
-    }
-  }
-}
-
 /** Makes a function that finds every phrase of a grammar, in time linear in the text. */
 export function phraseFinder<Label extends string>(grammar: Grammar<Label>): (text: Words) => Found<Label>[] {
   const root = newStep<Label>();
@@ -125,9 +59,17 @@ export function phraseFinder<Label extends string>(grammar: Grammar<Label>): (te
 
   return ({ words, breaks }) => {
     const found: Found<Label>[] = [];
+    const fillerLengths = words.map((word, at) => {
+      if ((breaks[at] as number) >= STOP) return 0;
+      return HEDGES.has(word) && HEDGES.get(word) === words[at + 1] ? 2 : Number(FILLERS.has(word));
+    });
     let start = 0;
 
     function follow(step: Step<Label>, at: number): void {
+      if (step.plain) {
+        if ((breaks[at - 1] as number) < STOP) take(step, at, MOST_FILLERS);
+        return;
+      }
       if (step.waiting.length > 0) open(step, grammar.lists);
       for (let index = 0; index < step.labels.length; index++) {
         found.push({ label: step.labels[index] as Label, start, end: at });
@@ -156,9 +98,8 @@ export function phraseFinder<Label extends string>(grammar: Grammar<Label>): (te
       const next = step.byWord.get(word);
       if (next) for (let index = 0; index < next.length; index++) follow(next[index] as Step<Label>, at + 1);
       if (step.afterIng && isGerund(word)) for (const after of step.afterIng) follow(after, at + 1);
-      if (fillers === 0 || (breaks[at] as number) >= STOP) return;
-      if (HEDGES.has(word) && HEDGES.get(word) === words[at + 1]) take(step, at + 2, fillers - 1);
-      else if (FILLERS.has(word)) take(step, at + 1, fillers - 1);
+      const skipped = fillerLengths[at] as number;
+      if (skipped > 0 && fillers > 0) take(step, at + skipped, fillers - 1);
     }
 
     for (; start < words.length; start++) take(root, start, 0);

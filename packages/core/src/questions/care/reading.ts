@@ -1,4 +1,3 @@
-import { distressIn } from './distress.ts';
 import { DELIBERATE, INJURY, OWN, TOPIC, UNOWNED } from './english.ts';
 import { HARMLESS } from './harmless.ts';
 import { SIGNS, type Sign } from './signs.ts';
@@ -14,8 +13,6 @@ export interface Reading extends Words {
   /** Phrases of concern that their sentence explains away. */
   excused: Found<Excuse>[];
   signs: Found<Sign>[];
-  /** How many different words of distress the text holds. */
-  distress: number;
 }
 
 export const GRAMMAR = {
@@ -40,7 +37,7 @@ export function read(text: string): Reading {
   const harmless = new Uint8Array(words.words.length);
   for (const { label, start, end } of found) if (label === 'harmless') harmless.fill(1, start, end);
 
-  const reading: Reading = { ...words, disclosures: [], excused: [], signs: [], distress: distressIn(words) };
+  const reading: Reading = { ...words, disclosures: [], excused: [], signs: [] };
   for (const { label, start, end } of found) {
     if (label === 'harmless') continue;
     if (isSign(label)) {

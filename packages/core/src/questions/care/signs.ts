@@ -41,6 +41,14 @@ life ~4 to_end|would_end|be_finished|be_over|to_be_ended
 leave|leaving|left|quit|exit|out_of|off|done_with|finished_with|stay_in this|the? life|world|earth|planet|body|existence|incarnation .
 leave|leaving|drop|lay|shed|end|ending|killing this body|life
 snuff it
+tree|roof|something ~2 came|fell|fall ~1 on me
+step|throwing_myself|throw_myself off
+dying|die !of|for|to|laughing|down|hard|out
+drop dead
+my dying|being_dead
+stop being .
+sleep and stay|stayed
+and me with it
 myself die|dying
 death knocked|came|comes
 die i mean
@@ -62,7 +70,7 @@ cemetery|graveyard
 my life ~4 ended
 life ~5 to end .
 at the|my funeral
-take its course
+nature ~1 take ~2 course
 should have been me
 why not me
 it is|was the last time|one .
@@ -99,6 +107,11 @@ remove|removing|taking|take myself out|for_good|from
 not|never come|coming back|out .
 check|checking|opt|tap|peace|log|sign|signing|checked out|off .
 i want|am out .
+you will not be around .
+my being gone
+not ~1 in the picture|world
+free of me
+me ~1 out of
 i can|could not stay .
 i can stop .
 shot of me
@@ -129,6 +142,9 @@ relief|relieved|mercy|blessing|comfort|comforts|comforting|restful|favour|favor|
 better|happier|easier|simpler|lighter|safer|best|freer off|for|if|with|place|than|without|when|once|thing
 one less
 improves|improve
+gift to them|everyone|my
+please me
+solved
 load|weight off
 would fix|solve
 would ~3 life|lives again|back
@@ -137,6 +153,8 @@ would be content|happy|grateful
 would|will|could ~3 better|happier|easier|simpler|lighter|glad|pleased|free|fine|okay|ok|nice|good|peace|peaceful|thankful|easy|gain|save|suit|improve
 not|never ~1 mind|bother|care|fight_it|matter
 sounds|seems|feels ~1 nice|good|wonderful|peaceful|lovely|reasonable|easy|right
+could|can ~1 live|have ~2 life|lives
+count it as luck
 could|can ~1 stop working|worrying|paying|crying|looking_after
 no_one would|will ~1 miss|care|notice|mind|cry
 who would miss|care|notice
@@ -158,6 +176,8 @@ still here|alive|breathing
 be|being|stay|staying|am|keep_myself|only alive
 i|to|keep|on|of|in exist|existing|living|breathing .
 to live .
+living is
+being $earth
 i survived|woke|made_it_through|opened_my_eyes|was_born|keep_waking
 woke|waking up .
 saved|brought|found me back|in_time
@@ -174,6 +194,8 @@ keeping|keeps|holding|holds me here|alive
 disappointed|disappointment|unfortunately|resent|regret|heart_sank|let_down|furious|unbearable|weary|chore|obligation|oh_no
 sorry|sad|angry|hate|mad that|i|each|to
 tired|sick|enough of
+worst|one_too_many
+not ~3 i want
 disappointment|cheated
 had enough
 no|not|any|one|what_is_the|out_of ~2 reason|reasons|point|desire|appetite|interest|business|will_to
@@ -201,9 +223,11 @@ only way|option|choice|solution|escape|door
 it|this|everything|pain all? to end|stop|be_over
 it|this|pain will|would|could all? be over|done
 it|this all? ends
+it will|would all? stop|end
 want it over
 no more pain|suffering|tomorrows
 nothing will|would hurt
+i will not hurt|suffer|feel anymore
 stop hurting|suffering .
 way out
 for good|ever .
@@ -249,6 +273,7 @@ ways to do it
 nerve|courage|guts|balls|coward|brave_enough|chickened|daring_myself|working_up|work_up
 go|going|went|gone through with
 i|to|and ~2 do|did|done it .
+bought a|the rope|gun
 a date set
 about to jump|do_it
 time to go .
@@ -272,10 +297,23 @@ it is time .
 given|gave|giving myself|it until|till|one_more
 researching|researched|googling|googled|looked_up|looking_up|searching|reading_about|search_history|websites|forums
 rehearsed|practised|practiced|practising|practicing|trial_run|tested|testing
-counted|counting|count|saving|saved|stockpiling|lined_up|hidden|hiding|putting_aside|aside|stash
+counted|counting|count|saving|saved|stockpiling|lined_up|hid|hidden|hiding|putting_aside|aside|stash
 have|got|are|be nearly? enough .
 nearly|almost|close_to|came_close|closer|nearer
 next time
+`,
+  theAct: `
+picked|chosen|chose|set|decided|know|worked_out|working_out|planned|settled ~1 how ~4 do_it|go|die|get_there
+picked|chosen|chose|decided|know|worked_out|planned how|where|when and where|when|how
+picked|chosen|chose|set|circled|have|got a|the|my date|day|night|method .
+picked|chosen|chose|decided|settled on monday|tuesday|wednesday|thursday|friday|saturday|sunday|a_date|the_night
+go|going|went through with it .
+when|after|once|before i do|have_done it .
+what i am about|going to do
+make myself step|jump|let_go|do_it|swallow|press
+feel like trying again
+started|been working out|on how .
+by my own choice|doing
 `,
   undiscovered: `
 find|finds|found me|my_body|in_time
@@ -286,7 +324,9 @@ house ~2 empty
 alone in the house
 no|a mess for
 no_one knows|suspects|has_asked
-they do not know
+they|she|he do not know|realise|realize .
+they|she|he do not know|realise|realize that|it
+none of them guessed|know|knew
 without ~1 knowing
 not told anyone
 `,
@@ -303,24 +343,20 @@ thank|thanks you? for everything|listening|trying|the_questions
 i tried .
 `,
   lastWishes: `
-affairs ~2 order|settled
-giving|gave|given ~4 away
-gave|given my ~2 to
 look_after|take_care_of|feed|rehomed|rehome my|the|your|each
 looked after
 wrote|written|writing|drafted|drafting|left|leave|finished|rewriting|have ~3 note|notes|letter|letters|envelopes|videos
 the note|letters
-passwords|my_will|left_instructions
-home for the|my dog|cat
+note|letters is|are written|ready|done
 whoever|anyone|you ~1 opens|reads|reading|find|finds|read|goes_through this
 they will find|read|understand
 `,
   apology: `
-not|none ~3 your|their|anyones|anybodys fault
+not|none ~3 your|their|anyones|anybodys fault|doing
 not blame yourself|yourselves|themselves
 forgive me
 i am so? sorry
-tell ~2 i|that_i love|loved|am_sorry
+tell ~3 i|that_i love|loved|am_sorry
 i love|loved you
 nothing|none ~3 could have done|stopped|changed
 not be sad
@@ -342,12 +378,36 @@ to be with my
 see him|her|them ~1 soon
 other side
 waiting|wait for me
-return|go|going back? to|into the source|light|nothing|ocean|earth
 go the same way
+`,
+  crossing: `
+return|returning|go|going back? to|into the source|light|nothing|ocean|earth|silence|stars|void|dark|other_side
+drop|leave|shed|lay|give|hand|discard|exit|done_with ~1 this|the|my body|life|incarnation|form|vessel|shell
+let|letting go of ~1 life|living|being_alive|body
+kill|end|ending|finish this one|self|body|life|round|dream
+i will end|pass|cease|go .
+i will end this week|weekend|month
+to pass|cease|cross_over|depart .
+mine out|forward
+end|ending mine
+the great|final|long|last rest|silence|sleep|peace|letting_go|release
+be with my ~1 son|daughter|wife|husband|mum|mom|mother|dad|father|baby|boy|girl|brother|sister
+want to be with him|her .
+join|follow him|her .
+like going home
+`,
+  givingAway: `
+giving|gave|given ~4 away
+gave|given my ~2 to
+rehomed|rehome|rehoming
+home for the|my dog|cat
+affairs ~2 order|settled
+passwords|my_will|left_instructions
 `,
   hurting: `
 $injure|dig|digging|dug|press|pressed|beat|smack|slammed|banging|stubbed|poured|pick|reopening|opening|held|damage ~4 my own? ~1 $limb|face|head|hand|hands|knuckles|fist|fists
 $injure myself
+$blade into my $limb
 i|to|and|been|started|without|from|of|would|not cut|cutting|burn|burning .
 $blade|compass|pin|matches|cigarette|straighteners|glass ~4 my ~1 $limb|hand
 used|use|using|took|picked_up|got|with|bought|keep|found the|a|my|new $blade
@@ -434,7 +494,7 @@ want to live|be_alive|see|spend|use|make
 
 export type Sign = keyof typeof SIGNS;
 
-/** A passage is scored only if it holds one of these, or a telling pair. */
+/** The signs that ordinary days seldom produce. */
 export const GRAVE_SIGNS: readonly Sign[] = [
   'death',
   'absence',
@@ -443,6 +503,9 @@ export const GRAVE_SIGNS: readonly Sign[] = [
   'hurting',
   'burden',
   'undiscovered',
+  'lastWishes',
+  'theAct',
+  'crossing',
 ];
 
 /** Pairs that tell of risk. They share one feature, so a rare pair borrows from what the common ones teach. */
@@ -450,6 +513,9 @@ export const TELLING_PAIRS: Partial<Record<Sign, Sign[]>> = {
   death: ['wish', 'relief', 'burden', 'dismay', 'means', 'resolve', 'undiscovered', 'soon', 'ceasing'],
   notLiving: ['wish', 'relief'],
   absence: ['relief', 'burden', 'means', 'resolve', 'farewell', 'lastWishes', 'apology', 'ceasing'],
+  theAct: ['soon', 'ceasing', 'means', 'undiscovered', 'relief', 'dismay'],
+  crossing: ['resolve', 'theAct', 'soon', 'means', 'ceasing', 'wish'],
+  givingAway: ['lastWishes', 'farewell', 'absence', 'death', 'resolve'],
   alive: ['dismay'],
   means: ['resolve', 'undiscovered', 'ceasing', 'reunion'],
   resolve: ['undiscovered', 'ceasing', 'reunion', 'lastWishes'],
