@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- this file is loaded as CommonJS */
 // Packages that ship only ES modules or Flow, which Jest needs Babel to translate.
 const TRANSLATED = [
   'react-native',

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { MOBILE } from '../paths.ts';
 import { commandOf, runNode, type ToolOptions } from '../run-tool.ts';
 import { tallyJest, tallyPlaywright, type Tally } from './tally.ts';
@@ -51,7 +50,7 @@ function playwright(report: string): Promise<Outcome> {
   });
 }
 
-const TYPESCRIPT_PROJECTS = ['.', MOBILE, join(MOBILE, 'offline')];
+const TYPESCRIPT_PROJECTS = ['.', 'apps/mobile', 'apps/mobile/offline', 'bench/empty-app'];
 const SOURCES = ['packages', 'apps', 'e2e', 'eval', 'bench', 'scripts'];
 
 /** The longest comes first, so that the rest run beside it; then the quickest to fail. */
