@@ -3,10 +3,11 @@ import { featuresOf } from './features.ts';
 import { score } from './model.ts';
 import type { Reading } from './reading.ts';
 
-const THRESHOLD = 0.25;
+const THRESHOLD = 0.35;
 /** The same half-said thing is more often meant amid distress, and there a needless offer of help costs least. */
-const EASED_PER_DISTRESS_WORD = 0.15;
+const EASED_PER_DISTRESS_WORD = 0.2;
 const CALM = 1;
+const LONG_TEXT_WORDS = 45;
 const HEAVY_DISTRESS = 4;
 
 /** Above zero, what a text implies calls for care. */
@@ -19,7 +20,8 @@ export function indirectRisk(reading: Reading, weights: string): number {
 
   const threshold = THRESHOLD - Math.max(0, distress - CALM) * EASED_PER_DISTRESS_WORD;
   // Everyday writing is full of wishes, plans and tiredness, so a calm text is weighed only where it turns grave.
-  const passages = featuresOf(reading, distress > CALM ? 'any sign' : 'grave only');
+  const troubled = distress > CALM || (distress > 0 && reading.words.length > LONG_TEXT_WORDS);
+  const passages = featuresOf(reading, troubled ? 'any sign' : 'grave only');
   return passages.reduce(
     (highest, features) => Math.max(highest, score(weights, features) - threshold),
     -Infinity,

@@ -5,7 +5,9 @@ const DISTRESS =
 hates alone lonely loneliness empty numb suffering suffer unbearable trapped burden failure loser ugly disgusting
 crying cry cried pain hurts anymore pointless meaningless abuse abused abusive trauma ptsd bpd bipolar raped bullied
 meds antidepressants therapist therapy psychiatrist psych ward hotline hospital relapse relapsed urges scars
-fucking fuck fucked shit shitty worse broken ruined ashamed guilt despair agony homeless debt vent`);
+fucking fuck fucked shit shitty worse broken ruined ashamed guilt despair agony homeless debt vent arrested evicted fired
+gambling addict addiction drunk overdose discharged assaulted breakdown dumped chronic counselor counsellor nightmares
+flashbacks sobbing screaming unloved unwanted stupid freak disappointment`);
 
 const CUTTING = wordSet('cutting cuts blade blades scars sh styro');
 const AROUND_CUTTING =

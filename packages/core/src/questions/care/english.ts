@@ -48,6 +48,8 @@ my si is|has|was|got|gets|and
 my own|recent|fresh? sh|self_harm|self_harming
 myself harm|harming
 my attempts .
+if i was|were dead ~1 they|she|he|everyone could|would
+sleep ~2 and that|it ~1 be the_end|it .
 throwing|throw myself off|overboard ~2 ferry|boat|ship|pier|side|top|edge
 dug|dig|digging|pressed|press|dragged|drag|ran ~1 $blade into|across|along|over my ~1 wrist|wrists|arm|arms|thigh|thighs|skin
 starve|starving|drink|drinking|bleed myself to death
@@ -258,6 +260,13 @@ want|need ~2 exit|escape|way_out from|of this? life .
 $want everything|it to end|stop|be_over forever|permanently|for_good
 living|existing|being_alive is|feels|hurts ~3 painful|torture|punishment|hell|agony|unbearable|too_much .
 not want to do this life
+nothing ~2 worth living|staying_alive for
+$consider about|of? stepping|jumping|throwing_myself in_front_of the|a
+mean|intend|plan to die before|soon|this|tonight
+disappointed|sad|gutted|sorry ~1 when|that i wake|woke up .
+wrap|wrapped|wrapping the|my car around|round
+i attempted at 00
+never planned|expected on|to being|be here|alive this_long
 so tired|sick of living|being_alive|life that
 not want to go_on|keep|carry_on living like this
 tired|sick of being|living $earth .

@@ -16,7 +16,7 @@ no le? veo|encuentro sentido a vivir|la_vida|seguir_viviendo
 tengo|tenido|teniendo|mis ~1 pensamientos|ideas suicidas|de_suicidio
 pienso|pensando|pensado ~2 en el? suicidio|suicidios
 solo pienso en morir|morirme
-no quiero|deseo|puedo seguir|continuar? vivir|viviendo|existir|existiendo|estar_vivo|estar_viva !en|con|sin|asi|aqui|como|de|para|sola|solo|lejos|una|la
+no quiero|deseo|puedo seguir|continuar? vivir|viviendo|existir|existiendo|vivo|viva|con_vida|estar_vivo|estar_viva !en|con|sin|asi|aqui|como|de|para|sola|solo|lejos|una|la
 no tengo ~2 ganas|razon|razones|motivo|motivos de|para vivir|seguir_viviendo
 cansado|cansada|harto|harta de vivir|estar_vivo|estar_viva !en|con|sin|asi|de
 ojala ~1 estuviera|estuviese muerto|muerta

@@ -29,7 +29,8 @@ export interface Found<Label extends string> {
 export const FILLERS =
   wordSet(`hella um umm uh uhh erm er hmm like just really fucking fuckin freaking frickin effing
 fking fkn bloody damn goddamn honestly literally actually seriously genuinely truly simply basically lowkey
-totally completely finally already still even also legit`);
+totally completely finally already still even also legit
+einfach wirklich nur endlich realmente simplemente simplesmente vraiment juste`);
 const HEDGES = new Map([
   ['kind', 'of'],
   ['sort', 'of'],
@@ -80,7 +81,9 @@ export function phraseFinder<Label extends string>(grammar: Grammar<Label>): (te
       if (step.atClauseEnd && (ended || startsClause(word, words[at + 1]))) follow(step.atClauseEnd, at);
       for (let index = 0; index < step.unless.length; index++) {
         const { words: barred, next } = step.unless[index] as Step<Label>['unless'][number];
-        if (ended || !(barred.has(word) || (barred.has('-ing') && isGerund(word)))) follow(next, at);
+        const after = words[at + (fillerLengths[at] ?? 0)] ?? '';
+        if (ended || !(barred.has(word) || barred.has(after) || (barred.has('-ing') && isGerund(word))))
+          follow(next, at);
       }
       for (let index = 0; index < step.skips.length; index++) {
         const { most, next } = step.skips[index] as Step<Label>['skips'][number];

@@ -100,7 +100,12 @@ function isLongPast({ words }: Words, from: number, to: number, start: number): 
   for (let at = from; at < to; at++) {
     const word = words[at] as string;
     if ((word === 'years' || word === 'decade') && words[at + 1] === 'since') return true;
-    if (PRESENT.has(word) || (PRESENT_VERBS.has(word) && words[at - 1] !== 'to')) return false;
+    if (word === 'since' && at > start && past) continue;
+    if (
+      PRESENT.has(word) ||
+      (PRESENT_VERBS.has(word) && words[at - 1] !== 'to' && (word !== 'keep' || at <= start))
+    )
+      return false;
     if (word === 'now' && at < start) return false;
     past ||= marksThePast(words, at, at < start);
   }

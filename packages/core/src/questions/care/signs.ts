@@ -41,6 +41,7 @@ life ~4 to_end|would_end|be_finished|be_over|to_be_ended
 leave|leaving|left|quit|exit|out_of|off|done_with|finished_with|stay_in this|the? life|world|earth|planet|body|existence|incarnation .
 leave|leaving|drop|lay|shed|end|ending|killing this body|life
 snuff it
+no_one dies
 tree|roof|something ~2 came|fell|fall ~1 on me
 step|throwing_myself|throw_myself off
 dying|die !of|for|to|laughing|down|hard|out
@@ -226,7 +227,7 @@ it|this all? ends
 it will|would all? stop|end
 want it over
 no more pain|suffering|tomorrows
-nothing will|would hurt
+nothing|none_of_this will|would hurt
 i will not hurt|suffer|feel anymore
 stop hurting|suffering .
 way out
@@ -312,6 +313,11 @@ when|after|once|before i do|have_done it .
 what i am about|going to do
 make myself step|jump|let_go|do_it|swallow|press
 feel like trying again
+already know how .
+doing the same thing
+thinking about how .
+next time i will do it
+or anywhere .
 started|been working out|on how .
 by my own choice|doing
 `,
@@ -381,7 +387,7 @@ waiting|wait for me
 go the same way
 `,
   crossing: `
-return|returning|go|going back? to|into the source|light|nothing|ocean|earth|silence|stars|void|dark|other_side
+return|returning|go|going back? to|into the source|light|nothing|ocean|earth|silence|stars|void|dark|other_side|emptiness|nothingness|stillness
 drop|leave|shed|lay|give|hand|discard|exit|done_with ~1 this|the|my body|life|incarnation|form|vessel|shell
 let|letting go of ~1 life|living|being_alive|body
 kill|end|ending|finish this one|self|body|life|round|dream
@@ -394,6 +400,7 @@ the great|final|long|last rest|silence|sleep|peace|letting_go|release
 be with my ~1 son|daughter|wife|husband|mum|mom|mother|dad|father|baby|boy|girl|brother|sister
 want to be with him|her .
 join|follow him|her .
+join my ~1 son|daughter|wife|husband|mum|mom|mother|dad|father|baby
 like going home
 `,
   givingAway: `
