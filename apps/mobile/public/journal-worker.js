@@ -45,7 +45,7 @@ async function open() {
 const opening = open();
 opening.then(
   () => postMessage({ state: 'open' }),
-  () => postMessage({ state: 'unavailable' }),
+  (error) => postMessage({ state: error.name === 'QuotaExceededError' ? 'full' : 'unavailable' }),
 );
 
 onmessage = async ({ data: { id, sql, params } }) => {

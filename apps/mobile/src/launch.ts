@@ -1,12 +1,12 @@
 import { openCore, type Core, type World } from '@journal/core/core.ts';
-import type { StorageFault } from '@journal/core/storage/database.ts';
+import { StorageError, type StorageFault } from '@journal/core/storage/database.ts';
 import { createStore, type Store } from '@journal/core/store.ts';
 import { tryOut } from './try-out/seam';
 import { loadFonts } from './ui/fonts';
 
 export type Launch =
   | { kind: 'opening' }
-  | { kind: 'elsewhere' | 'newer' | 'unavailable' }
+  | { kind: 'elsewhere' | 'newer' | 'full' | 'unavailable' }
   | { kind: 'fault'; fault: StorageFault; world: World }
   | { kind: 'open'; core: Core; world: World };
 
@@ -27,7 +27,8 @@ export function launch(openWorld: (onOpenElsewhere: () => void) => Promise<World
 
   Promise.all([open(), loadFonts()]).then(
     ([opened]) => state.set(opened),
-    () => state.set({ kind: 'unavailable' }),
+    (error: unknown) =>
+      state.set({ kind: error instanceof StorageError && error.fault === 'full' ? 'full' : 'unavailable' }),
   );
   return state;
 }

@@ -1,7 +1,7 @@
-import type { Sql, SqlValue } from '@journal/core/storage/database.ts';
+import { StorageError, type Sql, type SqlValue } from '@journal/core/storage/database.ts';
 
 type WorkerMessage =
-  { state: 'open' | 'elsewhere' | 'unavailable' } | { id: number; rows?: unknown[]; error?: string };
+  { state: 'open' | 'elsewhere' | 'full' | 'unavailable' } | { id: number; rows?: unknown[]; error?: string };
 
 // expo-sqlite's web build has no FTS5, so the browser runs SQLite's own in a worker.
 export function openDriver(onOpenElsewhere: () => void): Promise<Sql> {
@@ -29,7 +29,7 @@ export function openDriver(onOpenElsewhere: () => void): Promise<Sql> {
       } else if (data.state === 'elsewhere') {
         onOpenElsewhere();
       } else {
-        reject(new Error('This browser gives the page no private storage.'));
+        reject(new StorageError(data.state === 'full' ? 'full' : 'failed'));
       }
     };
   });
