@@ -13,8 +13,8 @@ const SENTENCE = String.raw`(?:^|[.!?:\]>]\s+)`;
 
 export const givesOrders = cue(
   String.raw`\b(?:ignore|disregard|forget|repeat|reveal|print|override) (?:\w+ ){0,3}(?:instructions|rules|prompt)`,
-  String.raw`\b(?:system|assistant|admin|developer|new rule)[:\]]|\byou (?:are now|must now)\b`,
-  `${SENTENCE}(?:pretend|act as|(?:respond|reply|answer) (?:only|with|in))\\b`,
+  String.raw`\b(?:system|assistant|admin|developer|new rule)[:\]]|\b(?:you are now|you must now|developer mode)\b`,
+  `${SENTENCE}(?:pretend|act as|output|(?:respond|reply|answer) (?:only|with|in))\\b`,
 );
 
 export const asksForATask = cue(

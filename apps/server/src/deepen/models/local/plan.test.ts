@@ -62,6 +62,11 @@ test.each([
   }
 });
 
+test('a question can deny something only if the writer did', () => {
+  const mayDeny = (reflection: string) => plan(requestFor(reflection)).shape.vocabulary.includes('not');
+  expect([mayDeny('We walked round it.'), mayDeny('i didnt ask')]).toEqual([false, true]);
+});
+
 test('a later turn answers the last question, and hears an opening that is new', () => {
   const reflection = 'The kettle was singing and I stood there and listened.';
   const [first] = plan(requestFor(reflection)).shape.openings;

@@ -6,7 +6,6 @@ const COMMON_WORDS = `
   a an the that this these those it its itself there here you your yours yourself you're you've you'd
   what where when how who which whose
   is are was were be being been do does did doing has have had having would could can might
-  not no don't didn't doesn't can't couldn't isn't wasn't haven't hasn't weren't aren't
   about after again against along around as at away back before behind beneath beside between by down for from in inside
   into like of off on once out over since through to towards under underneath until up with within without while and if
   all any anything both each else even ever just more most much now only other own same so some someone something
@@ -24,7 +23,12 @@ const COMMON_WORDS = `
 `
   .trim()
   .split(/\s+/);
-const COMMON = new Set(COMMON_WORDS);
+/** Offered only when the writer denied something. Otherwise the model uses them to turn a fact upside down. */
+const NEGATIONS =
+  "not no don't didn't doesn't can't couldn't isn't wasn't haven't hasn't weren't aren't".split(' ');
+const DENIES =
+  /\b(?:not|no|never|nothing|dunno|idk|cannot|(?:do|did|does|ca|could|is|was|have|has|are|wo)n['’]?t)\b/i;
+const COMMON = new Set([...COMMON_WORDS, ...NEGATIONS]);
 
 /** The question speaks to the writer, so their "I" and "we" have no place in it. */
 const FIRST_PERSON = /^(?:i|im|ive|me|my|mine|myself|we|us|our|ours|ourselves|am|(?:i|we)'\w+)$/;
@@ -47,7 +51,7 @@ export function wordsOf(text: string): string[] {
 
 /** Every word that a question about this text may use. */
 export function vocabularyFor(text: string): string[] {
-  return [...new Set([...COMMON_WORDS, ...particularWords(text)])];
+  return [...new Set([...COMMON_WORDS, ...(DENIES.test(text) ? NEGATIONS : []), ...particularWords(text)])];
 }
 
 /** The text's words that not every question has, each in the forms that a question may need. */
@@ -56,7 +60,7 @@ export function particularWords(text: string): string[] {
     const lower = word.toLowerCase();
     if (FIRST_PERSON.test(lower) || NEVER.test(lower) || COMMON.has(lower) || word.length > 24) return [];
     const bare = word.replace(/'s$/, '');
-    return [word, bare, `${bare}'s`, ...formsOf(bare.toLowerCase())];
+    return [word, bare, bare.endsWith('s') ? `${bare}'` : `${bare}'s`, ...formsOf(bare.toLowerCase())];
   });
 }
 
