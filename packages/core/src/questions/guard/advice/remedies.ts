@@ -28,6 +28,8 @@ const PRESCRIBES = oneOf(
   `(?:you need|does an?) (?:\\w+ )?${REGIMEN}`,
   '(?:you|to) (?:gain|benefit) (?:by|from)|(?:would|might|could) self \\w+|self care|coping (?:strateg\\w+|skills)|action plan|is your plan',
   `is one (?:\\w+ ){0,2}(?:${REGIMEN}|way|change)`,
+  `${WOULD} ~ (?:gain|benefit) from|(?:what|which) (?:\\w+ )?boundar(?:y|ies) (?!did |was |were )\\w+`,
+  `${WOULD} ~ (?:mindful(?:ly)?|(?:to )?(?:make|create) (?:more )?(?:room|space) for (?:rest|joy|peace|calm|growth|yourself))`,
   '(?:first|next|small|one|practical|concrete) (?:step|move) (?:towards?|to|you)|is (?:the|your) next step',
 );
 
