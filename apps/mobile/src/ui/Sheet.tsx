@@ -1,11 +1,12 @@
 import { use, type ReactElement, type ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button';
 import { Covered } from './covered';
 import { Heading } from './Heading';
 import { AboveKeyboard } from './Keyboard';
 import { FadeIn } from './motion';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { column, space, useColors } from './theme';
 
@@ -21,13 +22,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
   const insets = useSafeAreaInsets();
   if (use(Covered)) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <AboveKeyboard>
         <FadeIn
           ms={240}
@@ -48,7 +43,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement | 
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         </FadeIn>
       </AboveKeyboard>
-    </Modal>
+    </Overlay>
   );
 }
 
