@@ -25,7 +25,8 @@ export function DraftField({ ref }: { ref: Ref<FieldHandle> }): ReactElement {
           : null
       }
       // It scrolls inside itself and never grows, so the line being written stays above the keyboard.
-      style={{ flexBasis: 0 }}
+      // A phone ignores `flexBasis` inside a scroll view, and would measure the text.
+      style={{ height: 0 }}
     />
   );
 }
