@@ -61,3 +61,10 @@ test('a question that arrives behind the lock is not read out until it opens', a
   await act(core.lock.unlock);
   expect(focus).toHaveBeenCalled();
 });
+
+test('a screen that appears behind the lock does not take Back', async () => {
+  const core = await lockedOverADraft();
+  const listen = jest.spyOn(BackHandler, 'addEventListener').mockClear();
+  await act(core.practice.finish);
+  expect(listen).not.toHaveBeenCalled();
+});
