@@ -3,7 +3,7 @@ import { asksAboutMedicine } from '@journal/core/questions/medical.ts';
 import type { Failure, Turn } from '@journal/core/session/session.ts';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCore } from '../core-context';
+import { useCore, useStore } from '../core-context';
 import { Button } from '../ui/Button';
 import { Ripples } from '../ui/motion';
 import { Notice } from '../ui/Notice';
@@ -13,7 +13,9 @@ import { attempt } from './attempt';
 
 /** What stands in for a turn's question, or goes with it: the wait, a failure, the line about medicine. */
 export function TurnNotes({ sessionId, turn }: { sessionId: string; turn: Turn }): ReactElement {
-  const { followUps } = useCore();
+  const { followUps, voice } = useCore();
+  // A screen reader would speak an alert into the open microphone.
+  const listening = useStore(voice.dictation.listening);
   const medical = useMemo(() => asksAboutMedicine(turn.reflectionText), [turn.reflectionText]);
   return (
     <>
@@ -26,7 +28,10 @@ export function TurnNotes({ sessionId, turn }: { sessionId: string; turn: Turn }
         </View>
       )}
       {turn.aiStatus === 'failed' && (
-        <Notice alert message={FAILURE_MESSAGES[turn.reason as Failure] ?? FAILURE_MESSAGES['no-reply']}>
+        <Notice
+          alert={!listening}
+          message={FAILURE_MESSAGES[turn.reason as Failure] ?? FAILURE_MESSAGES['no-reply']}
+        >
           <Button kind="quiet" label="Retry" onPress={() => attempt(followUps.retry(sessionId, turn.id))} />
           <Button
             kind="quiet"

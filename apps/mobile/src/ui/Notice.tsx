@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Announcement } from './Announcement';
 import { Text } from './Text';
 import { space, useColors } from './theme';
 
@@ -17,6 +18,8 @@ export function Notice({ message, alert, children }: NoticeProps): ReactElement 
       <Text variant="caption" role={alert ? 'alert' : undefined} aria-live={alert ? 'polite' : undefined}>
         {message}
       </Text>
+      {/* iOS has no live regions. */}
+      {alert && Platform.OS === 'ios' && <Announcement text={message} />}
       {!!children && <View style={styles.actions}>{children}</View>}
     </View>
   );

@@ -1,8 +1,9 @@
+import { FAILURE_MESSAGES } from '@journal/core/follow-up/messages.ts';
 import { settle } from '@journal/core/testing/clock.ts';
 import { testCore } from '@journal/core/testing/test-core.ts';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AccessibilityInfo, Linking, TextInput } from 'react-native';
+import { AccessibilityInfo, Linking, Platform, TextInput } from 'react-native';
 import { CoreContext } from '../../core-context';
 import { showCore } from '../../testing/render-app';
 import { MicButton } from './Microphone';
@@ -68,4 +69,21 @@ test('loudness and words move the halo without rendering the button again', asyn
     await act(async () => recognizer.emit({ type: 'level', level }));
   await act(async () => recognizer.say('one two three'));
   expect(rendered).not.toHaveBeenCalled();
+});
+
+test('a failed request is told to a screen reader, but only once the microphone has closed', async () => {
+  const { core } = await atReflect();
+  core.world.script.online = false;
+  await core.reflect('The rain on the roof');
+  void core.voice.dictation.listen();
+  await settle();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await showCore(core);
+  const notice = () => screen.getByText(FAILURE_MESSAGES.unreachable);
+  expect(notice().props['aria-live']).toBeUndefined();
+  expect(announce).not.toHaveBeenCalled();
+
+  await press('Stop the microphone');
+  expect(notice().props['aria-live']).toBe('polite');
+  expect(announce.mock.calls).toEqual(Platform.OS === 'ios' ? [[FAILURE_MESSAGES.unreachable]] : []);
 });
