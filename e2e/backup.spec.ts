@@ -90,6 +90,18 @@ test('a file that cannot be imported is refused by name', async ({ page }) => {
   await expect(page.getByText('Nothing here yet')).toBeVisible();
 });
 
+test('a second look at the phrase keeps the words typed so far', async ({ page }) => {
+  const words = page.getByRole('textbox', { name: 'Your twelve words' });
+  await begin(page);
+  await openBackup(page);
+  await button(page, 'Back up now').click();
+  await button(page, 'I have written them down').click();
+  await words.fill('the first few');
+  await button(page, 'Show the words again').click();
+  await button(page, 'I have written them down').click();
+  await expect(words).toHaveValue('the first few');
+});
+
 test('the browser is asked to keep the journal once there is something in it', async ({ page }) => {
   await page.addInitScript(() => {
     navigator.storage.persist = async () => !!(sessionStorage.asked = 'yes');

@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS,
   },
-  item: { minWidth: '50%', flexDirection: 'row', alignItems: 'baseline', gap: 10 },
+  item: { minWidth: '50%', flexDirection: 'row', alignItems: 'baseline', gap: 10, paddingRight: space.s },
   number: { minWidth: 18, textAlign: 'right' },
 });

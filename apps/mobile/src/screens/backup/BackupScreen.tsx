@@ -27,6 +27,7 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactElement
   const [work, setWork] = useState<Work | null>(null);
   const [outcome, setOutcome] = useState<Outcome>();
   const [locked, setLocked] = useState<LockedBackup | null>(null);
+  const [typed, setTyped] = useState('');
   const [sheet, setSheet] = useState<'new-phrase' | 'phrase' | null>(null);
   // The same words however often the sheet is opened: some may already be on paper.
   const [suggested] = useState(archive.phrase.suggest);
@@ -69,10 +70,11 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactElement
     else setOutcome(result);
   }
 
-  async function unlock(backup: LockedBackup, typed: string): Promise<string | null> {
-    const result = await run('Importing', (progress) => backup.unlock(typed, progress));
+  async function unlock(backup: LockedBackup, words: string): Promise<string | null> {
+    const result = await run('Importing', (progress) => backup.unlock(words, progress));
     if (result?.kind === 'refused' && result.cause === 'wrong-phrase') return explainRefusal(result);
     setLocked(null);
+    setTyped('');
     setOutcome(result);
     return null;
   }
@@ -98,7 +100,7 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactElement
         {phrase && <Row label="Show recovery phrase" onPress={() => setSheet('phrase')} />}
         <Row
           label="Import a file"
-          detail="A backup or a JSON export. The newer copy of each session is kept."
+          detail="Restores a backup or a JSON export. The newer copy of each session is kept."
           disabled={busy}
           onPress={importFile}
         />
@@ -125,7 +127,13 @@ export function BackupScreen({ navigation }: RouteProps<'Backup'>): ReactElement
       {locked && (
         <Sheet title="Open this backup" onClose={() => setLocked(null)}>
           <Text tone="soft">Type the recovery phrase that it was made with.</Text>
-          <PhraseEntry action="Restore" disabled={busy} onPhrase={(typed) => unlock(locked, typed)} />
+          <PhraseEntry
+            action="Restore"
+            disabled={busy}
+            typed={typed}
+            onType={setTyped}
+            onPhrase={(words) => unlock(locked, words)}
+          />
           {work ? (
             <ProgressLine {...work} />
           ) : (

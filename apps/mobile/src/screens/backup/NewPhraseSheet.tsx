@@ -16,9 +16,11 @@ interface NewPhraseProps {
 export function NewPhraseSheet({ phrase, onKept, onClose }: NewPhraseProps): ReactElement {
   const { archive } = useCore();
   const [confirming, setConfirming] = useState(false);
+  // Kept here, so that a second look at the words does not clear what was typed.
+  const [typed, setTyped] = useState('');
 
-  async function confirm(typed: string): Promise<string | null> {
-    if (typed !== phrase) return 'These are not the words that were shown.';
+  async function confirm(words: string): Promise<string | null> {
+    if (words !== phrase) return 'These are not the words that were shown.';
     await archive.phrase.adopt(phrase);
     onKept();
     return null;
@@ -29,7 +31,7 @@ export function NewPhraseSheet({ phrase, onKept, onClose }: NewPhraseProps): Rea
       {confirming ? (
         <>
           <Text tone="soft">Just this once, to be sure of your copy. Later backups take one tap.</Text>
-          <PhraseEntry action="Confirm and back up" onPhrase={confirm} />
+          <PhraseEntry action="Confirm and back up" typed={typed} onType={setTyped} onPhrase={confirm} />
           <Button kind="quiet" label="Show the words again" onPress={() => setConfirming(false)} />
         </>
       ) : (

@@ -6,12 +6,13 @@ import { Field } from '../../ui/Field';
 interface PhraseEntryProps {
   action: string;
   disabled?: boolean;
+  typed: string;
+  onType(typed: string): void;
   /** Answers with what is wrong, if the words are a phrase but not the one wanted. */
   onPhrase(phrase: Phrase): Promise<string | null>;
 }
 
-export function PhraseEntry({ action, disabled, onPhrase }: PhraseEntryProps): ReactElement {
-  const [typed, setTyped] = useState('');
+export function PhraseEntry({ action, disabled, typed, onType, onPhrase }: PhraseEntryProps): ReactElement {
   const [error, setError] = useState<string | null>(null);
 
   async function submit(): Promise<void> {
@@ -27,7 +28,7 @@ export function PhraseEntry({ action, disabled, onPhrase }: PhraseEntryProps): R
         value={typed}
         error={error}
         onChangeText={(text) => {
-          setTyped(text);
+          onType(text);
           setError(null);
         }}
         autoCapitalize="none"
