@@ -24,8 +24,8 @@ export function ToolsScreen(standIns: StandIns): ReactElement {
       <Text tone="soft">
         For trying every part of the app without an outside account. A release has no such page.
       </Text>
-      <StoreTools {...standIns} />
       <Inbox {...standIns} />
+      <StoreTools {...standIns} />
       <SampleTools />
       <DateTools {...standIns} />
       <Section title="Server">

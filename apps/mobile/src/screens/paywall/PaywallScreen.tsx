@@ -10,6 +10,7 @@ import { SERVER_URL } from '../../platform/server-url';
 import { Button } from '../../ui/Button';
 import { Heading } from '../../ui/Heading';
 import { Notice } from '../../ui/Notice';
+import { CornerRings } from '../../ui/Rings';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
@@ -31,7 +32,11 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>): ReactEleme
 
   if (premium) {
     return (
-      <Screen header={<View />} footer={<Button label="Done" onPress={navigation.goBack} />}>
+      <Screen
+        backdrop={<CornerRings />}
+        contentStyle={styles.centred}
+        footer={<Button label="Done" onPress={navigation.goBack} />}
+      >
         <Heading variant="display">Premium is on</Heading>
         {message === RESTORE_MESSAGES.restored && <Notice alert message={message} />}
         {benefits}
@@ -104,4 +109,7 @@ function SmallPrint(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ links: { flexDirection: 'row', gap: space.l } });
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', gap: space.l },
+  centred: { justifyContent: 'center' },
+});

@@ -2,7 +2,7 @@ import { turnsQuoting } from '@journal/core/archive/editing.ts';
 import type { Session, Turn } from '@journal/core/session/session.ts';
 import { ignoreStorageError } from '@journal/core/storage/database.ts';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCore } from '../../core-context';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
@@ -19,6 +19,7 @@ interface EditReflectionProps {
 
 export function EditReflection({ session, turn, onClose }: EditReflectionProps): ReactElement {
   const { archive } = useCore();
+  const { height } = useWindowDimensions();
   const [text, setText] = useState(turn.reflectionText);
   const [removing, setRemoving] = useState(false);
   const [leaving, setLeaving] = useState(false);
@@ -49,7 +50,7 @@ export function EditReflection({ session, turn, onClose }: EditReflectionProps):
           setText(typed);
           setError(null);
         }}
-        style={styles.field}
+        style={{ height: height * 0.36 }}
       />
       {questions.length > 0 && (
         <SwitchRow
@@ -78,4 +79,4 @@ export function EditReflection({ session, turn, onClose }: EditReflectionProps):
   );
 }
 
-const styles = StyleSheet.create({ field: { minHeight: 200, maxHeight: 280 }, actions: { gap: space.s } });
+const styles = StyleSheet.create({ actions: { gap: space.s } });
