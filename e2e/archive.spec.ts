@@ -1,5 +1,5 @@
 import { sampleJournal, sampleSession } from '@journal/core/testing/sample-journal.ts';
-import { goPremium } from './account-steps.ts';
+import { endPremium, goPremium, inTools } from './account-steps.ts';
 import { daysAgo, importSessions, row, searchField } from './archive-steps.ts';
 import { expect, test } from './fixtures.ts';
 import { begin, button, field, heading, openTab } from './steps.ts';
@@ -120,6 +120,23 @@ test('sitting with a prompt again offers the earlier words afterwards, and leave
   await button(page, 'Done').click();
   await openTab(page, 'Today');
   await expect(heading(page)).toHaveText(todays);
+});
+
+test('the list follows what changed while another tab was in front', async ({ page }) => {
+  await importSessions(page, twoSessions());
+  await expect(row(page, RECENT)).toBeVisible();
+  await inTools(page, () => button(page, 'Week on').click());
+  await openTab(page, 'Archive');
+  await expect(page.getByText('Your journal is kept')).toBeVisible();
+
+  await becomePremium(page);
+  await expect(row(page, /days ago\?/)).toHaveCount(2);
+  await searchField(page).fill('heron');
+  await expect(page.getByTestId('match')).toBeVisible();
+  await endPremium(page);
+  await openTab(page, 'Archive');
+  await expect(page.getByText('Your journal is kept')).toBeVisible();
+  await expect(row(page, /days ago\?/)).toHaveCount(0);
 });
 
 test('a free user deletes an older session from a list of dates', async ({ page }) => {

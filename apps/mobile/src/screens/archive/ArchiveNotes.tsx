@@ -19,8 +19,13 @@ export function BackupReminder(): ReactElement | null {
   return <Button kind="link" label={label} onPress={() => navigation.navigate('Backup')} />;
 }
 
-export function NothingFound(): ReactElement {
-  return <Blank title="Nothing found" message="Try fewer words, or the start of one." />;
+export function NothingFound({ inCategory }: { inCategory: boolean }): ReactElement {
+  return (
+    <Blank
+      title="Nothing found"
+      message={inCategory ? 'Try all categories, or fewer words.' : 'Try fewer words, or the start of one.'}
+    />
+  );
 }
 
 /** What ends the list: that it is empty, or that more is kept than the plan shows. */

@@ -96,7 +96,13 @@ export function ArchiveScreen(): ReactElement {
           contentContainerStyle={styles.content}
           ListHeaderComponent={header}
           ListFooterComponent={
-            searching ? isEmpty ? <NothingFound /> : null : rows && <ListEnd isEmpty={calendar === null} />
+            searching ? (
+              isEmpty ? (
+                <NothingFound inCategory={!!sought.category} />
+              ) : null
+            ) : (
+              rows && <ListEnd isEmpty={calendar === null} />
+            )
           }
         />
       </WhileInFront>
