@@ -139,6 +139,16 @@ test('the list follows what changed while another tab was in front', async ({ pa
   await expect(row(page, /days ago\?/)).toHaveCount(0);
 });
 
+test('Back in the middle of an edit asks before the changes are lost', async ({ page }) => {
+  await importSessions(page, twoSessions());
+  await row(page, RECENT).click();
+  await button(page, 'Edit reflection 1').click();
+  await field(page).fill('The kettle was singing.');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(field(page)).toHaveValue('The kettle was singing.');
+});
+
 test('a free user deletes an older session from a list of dates', async ({ page }) => {
   await importSessions(page, twoSessions());
   await button(page, 'Delete older sessions').click();
