@@ -148,6 +148,21 @@ test('the locked category opens the Paywall, and with Premium it changes the pro
   await expect(button(page, /Choose a category, locked$/)).toBeVisible();
 });
 
+test('a subscriber whose Premium is paused is told so on the Paywall, and can check again', async ({
+  page,
+  context,
+}) => {
+  await begin(page);
+  await goPremium(page);
+  await context.setOffline(true);
+  await inTools(page, () => button(page, 'Year on').click());
+  await button(page, /Choose a category, locked$/).click();
+  await expect(page.getByText('There is no need to buy again.')).toBeVisible();
+  await context.setOffline(false);
+  await button(page, 'Check now').click();
+  await expect(page.getByRole('heading', { name: 'Premium is on' })).toBeVisible();
+});
+
 test('offline, Premium holds for seven days and returns with the connection', async ({ page }) => {
   const offline = page.getByRole('switch', { name: 'Offline' });
   await begin(page);

@@ -43,7 +43,8 @@ export function EraseScreen({ navigation }: RouteProps<'Erase'>): ReactElement {
         undone. Backups and exports that you saved elsewhere stay where they are.
       </Text>
       <Text tone="soft">
-        It does not cancel a subscription. You can do that in the App Store or Google Play.
+        It does not cancel a subscription. You can do that in the App Store or Google Play, or bring Premium
+        back with Restore Purchases.
       </Text>
       <Row
         label="Back up first"

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useCore, useStore } from '../../core-context';
 import type { RouteProps } from '../../navigation/routes';
+import { attempt } from '../../parts/attempt';
 import { useOutcome } from '../../parts/use-outcome';
 import { useRestore } from '../../parts/use-restore';
 import { SERVER_URL } from '../../platform/server-url';
@@ -19,7 +20,7 @@ import { Offers } from './Offers';
 
 export function PaywallScreen({ navigation }: RouteProps<'Paywall'>): ReactElement {
   const { account } = useCore();
-  const premium = useStore(account.plan, (plan) => plan.premium);
+  const standing = useStore(account.standing);
   const restore = useRestore();
   const { result: catalogue, run: load } = useOutcome<Catalogue>();
   const { busy, result: message, run } = useOutcome<string>();
@@ -30,7 +31,7 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>): ReactEleme
   const chosen = offers.find(({ id }) => id === chosenId) ?? offers[0];
   const benefits = <Benefits quotas={catalogue?.quotas ?? null} />;
 
-  if (premium) {
+  if (standing === 'premium') {
     return (
       <Screen
         backdrop={<CornerRings />}
@@ -66,6 +67,11 @@ export function PaywallScreen({ navigation }: RouteProps<'Paywall'>): ReactEleme
       }
     >
       <Heading variant="display">Premium</Heading>
+      {standing === 'unconfirmed' && (
+        <Notice message="Your Premium is paused until it can be checked online. There is no need to buy again.">
+          <Button kind="quiet" label="Check now" onPress={() => attempt(account.recheck())} />
+        </Notice>
+      )}
       {benefits}
       {!catalogue && <Notice message="Asking for the plans and prices." />}
       {catalogue?.offers === 'no-shop' && (
