@@ -14,7 +14,7 @@ import { SummaryScreen } from '../screens/summary/SummaryScreen';
 import { TimerScreen } from '../screens/timer/TimerScreen';
 import { tryOut } from '../try-out/seam';
 import { useColors } from '../ui/theme';
-import { popOnBack } from './back';
+import { popOnBack } from '../ui/back';
 import type { Routes } from './routes';
 import { Tabs } from './Tabs';
 

@@ -41,7 +41,11 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
               key={key}
               role="tab"
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => {
+                // A list that is already showing scrolls to its top on this.
+                navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+                navigation.navigate(name);
+              }}
               style={styles.tab}
             >
               <Icon name={ICONS[name as keyof TabRoutes]} color={selected ? colors.accent : colors.soft} />

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { use, useCallback } from 'react';
 import { Covered } from '../ui/covered';
-import { onBack } from './back';
+import { onBack } from '../ui/back';
 
 /** Takes over Back while this screen is in front. */
 export function useBack(handle: () => void): void {

@@ -19,7 +19,7 @@ export function TurnNotes({ sessionId, turn }: { sessionId: string; turn: Turn }
   const medical = useMemo(() => asksAboutMedicine(turn.reflectionText), [turn.reflectionText]);
   return (
     <>
-      {turn.aiStatus === 'pending' && (
+      {turn.aiStatus === 'pending' && !askingConsent && (
         <View style={styles.waiting}>
           <Ripples size={36} count={1} everyMs={2400} />
           <Text variant="caption" tone="soft" role="status">

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useCore, useStore } from '../../core-context';
-import { onBack } from '../../navigation/back';
+import { onBack } from '../../ui/back';
 import { LockScreen } from './LockScreen';
 
 // Only `visibility` takes a page's text out of reach of the Tab key and of Find.
