@@ -13,7 +13,8 @@ import { attempt } from './attempt';
 
 /** What stands in for a turn's question, or goes with it: the wait, a failure, the line about medicine. */
 export function TurnNotes({ sessionId, turn }: { sessionId: string; turn: Turn }): ReactElement {
-  const { followUps, voice } = useCore();
+  const { followUps, consent, voice } = useCore();
+  const askingConsent = useStore(consent.asking, (processor) => processor !== null);
   // A screen reader would speak an alert into the open microphone.
   const listening = useStore(voice.dictation.listening);
   const medical = useMemo(() => asksAboutMedicine(turn.reflectionText), [turn.reflectionText]);
