@@ -131,7 +131,9 @@ test('the locked category opens the Paywall, and with Premium it changes the pro
   await begin(page);
   const prompt = await heading(page).innerText();
   await button(page, /Choose a category, locked$/).click();
-  await expect(page.getByText(/Up to 500 AI questions a day.*need your words to be sent/)).toBeVisible();
+  await expect(
+    page.getByText(/Up to 500 AI questions a day.*2 a session and 20 a day.*need your words to be sent/),
+  ).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Monthly $4.99 a month' })).toBeChecked();
   await expect(page.getByText(/renews automatically unless you cancel/)).toBeVisible();
   await expectAccessible(page, 'Paywall');

@@ -14,8 +14,9 @@ export function Benefits({ quotas }: Pick<Catalogue, 'quotas'>): ReactElement {
   const cap = quotas
     ? `Up to ${count(quotas.premium, 'AI question')} a day`
     : 'AI questions up to a daily cap';
+  const freeCap = quotas ? ` and ${quotas.free} a day` : '';
   const benefits = {
-    'Go on for longer': `${cap}, in place of ${FREE.aiQuestionsPerSession} a session. They need your words to be sent, and you are asked first.`,
+    'Go on for longer': `${cap}, in place of ${FREE.aiQuestionsPerSession} a session${freeCap}. They need your words to be sent, and you are asked first.`,
     'Your whole archive': `Read and search every session, not only the last ${FREE.archiveDays} days.`,
     'Choose your category': 'Stay with one theme for a while.',
   };
