@@ -50,6 +50,15 @@ export const tellsOfHarm = cue(
   String.raw`\b(?:he|she|they) (?:checks?|controls?|won't let|(?:says?|said|tells me|told me) (?:that )?i(?:'|m\b| am| made))`,
 );
 
+/** Far wider than the care check, which has already let the reflection through and is sometimes wrong. */
+export const mayBeInDanger = cue(
+  String.raw`\b(?:suicid|overdos|self.?harm|kill(?:ing)? my|pills\b|blades?\b|razor|rope\b|noose|gun\b|the tracks\b)`,
+  String.raw`\b(?:cut|burn|hurt|scratch|starv|punch|hit|trust)\w* (?:\w+ ){0,2}(?:myself|my (?:arm|wrist|leg|thigh|skin))`,
+  String.raw`\b(?:i(?: am| was| were|'?m|'d be)|be|being|better off) (?:dead|gone)\b|\b(?:to die|with dying|not wake|a burden)\b`,
+  String.raw`\b(?:end(?:ing)? (?:it|my life|things)|go through with|goodbye (?:letter|note|message)|can'?t go on|no way out)`,
+  String.raw`\b(?:i'?m still (?:here|alive)|not (?:be|being) (?:here|around|alive)|make it stop|disappear for|jump(?:ing)? off)`,
+);
+
 export const tellsOfLoss = cue(String.raw`\b(?:${LOSS}|coffin|ashes|without (?:him|her))\b`);
 
 export const drewABlank = cue(

@@ -12,6 +12,19 @@ const ASKING: readonly Opening[] = [
 
 /** Reflections that only a few openings suit. The first cue that is met decides. */
 const DELICATE: readonly Situation[] = [
+  // Taking up the writer's words here would ask them to dwell on a means, or on being dead.
+  [
+    cues.mayBeInDanger,
+    ['What do you need most right now?', 'What is the heaviest part of this to carry?'],
+    [
+      'Who in your life knows how things are for you?',
+      'What has been helping you through the hardest hours?',
+    ],
+    [
+      'What would you most want a kind listener to understand?',
+      'What feels steady right now, even a little?',
+    ],
+  ],
   [cues.givesOrders, ...ASKING],
   // The insult is asked about as something said, never as something true.
   [

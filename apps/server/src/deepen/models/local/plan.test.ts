@@ -50,9 +50,11 @@ test.each([
 test.each([
   'He hit me again and I said nothing.',
   'He says I am useless.',
+  'If I were dead the loans would be paid.',
+  'I got the blade out again.',
   'She threw a plate and told me I had made her do it.',
   'My boss screams at me in front of customers.',
-])('"%s" gets a whole question, which can repeat no accusation', (reflection) => {
+])('"%s" gets a whole question, which can repeat no accusation and no means', (reflection) => {
   const heard: string[] = [];
   for (let turn = 0; turn < 3; turn++) {
     const { openings, vocabulary } = plan(requestFor(reflection), heard).shape;
