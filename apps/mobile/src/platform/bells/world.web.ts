@@ -3,6 +3,9 @@ import { Asset } from 'expo-asset';
 import { keepAwake } from './keep-awake';
 import { SOUNDS, VIBRATIONS } from './signals';
 
+/** Short enough for Safari to count the audio as started by the tap. */
+const AFTER_FIRST_FRAME_MS = 150;
+
 /** Web Audio, because unlike an audio element it obeys an iPhone's mute switch. */
 function createSpeaker(): Pick<BellsWorld, 'prepare' | 'play'> {
   const decoded = new Map<BellKind, AudioBuffer>();
@@ -19,7 +22,11 @@ function createSpeaker(): Pick<BellsWorld, 'prepare' | 'play'> {
   }
 
   return {
-    prepare: async () => void (await Promise.all([load('closing'), load('interval')])),
+    async prepare() {
+      // Opening the audio device blocks the page for a moment, so the Timer is drawn first.
+      await new Promise((resolve) => setTimeout(resolve, AFTER_FIRST_FRAME_MS));
+      await Promise.all([load('closing'), load('interval')]);
+    },
     async play(kind) {
       const source = await load(kind);
       source.connect(source.context.destination);

@@ -1,6 +1,7 @@
 import type { Entry } from '@journal/core/archive/entries.ts';
 import { monthOf } from '@journal/core/archive/months.ts';
 import { SEARCH_PAGE } from '@journal/core/archive/search/search.ts';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +29,7 @@ export function ArchiveScreen(): ReactElement {
   const { archive, account } = useCore();
   const navigation = useAppNavigation();
   const list = useRef<FlashListRef<Entry>>(null);
+  useScrollToTop(list);
   const canSearch = useStore(account.plan, (plan) => plan.canSearch);
   const [sought, setSought] = useState(NOTHING_SOUGHT);
   const [place, setPlace] = useState<Place | null>(null);

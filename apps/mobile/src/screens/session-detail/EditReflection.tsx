@@ -4,7 +4,6 @@ import { ignoreStorageError } from '@journal/core/storage/database.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCore } from '../../core-context';
-import { useBack } from '../../navigation/use-back';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Notice } from '../../ui/Notice';
@@ -28,7 +27,6 @@ export function EditReflection({ session, turn, onClose }: EditReflectionProps):
   const edit = { turnId: turn.id, text };
   const questions = turnsQuoting(session, edit).map(({ aiQuestion }) => aiQuestion);
   const leave = (): void => (text === turn.reflectionText ? onClose() : setLeaving(true));
-  useBack(leave);
 
   async function save(): Promise<void> {
     const result = await archive
