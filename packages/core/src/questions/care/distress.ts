@@ -7,7 +7,11 @@ crying cry cried pain hurts anymore pointless meaningless abuse abused abusive t
 meds antidepressants therapist therapy psychiatrist psych ward hotline hospital relapse relapsed urges scars
 fucking fuck fucked shit shitty worse broken ruined ashamed guilt despair agony homeless debt vent arrested evicted fired
 gambling addict addiction drunk overdose discharged assaulted breakdown dumped chronic counselor counsellor nightmares
-flashbacks sobbing screaming unloved unwanted stupid freak disappointment`);
+flashbacks sobbing screaming unloved unwanted stupid freak disappointment anxiety panic insomnia exhausted
+hopelessness helpless emptiness struggling struggle failing failed unemployed jobless divorce breakup cheated
+awful horrible hell hurting sad sadness terrified scared drinking sober psychologist inpatient icu er medication
+zoloft prozac lexapro sertraline wellbutrin lithium disorder illness mental mentally crisis unbearably lowest
+coward abuser assault bullying ignored rejected abandoned eviction laid redundant nightmare hating desperate`);
 
 const CUTTING = wordSet('cutting cuts blade blades scars sh styro');
 const AROUND_CUTTING =

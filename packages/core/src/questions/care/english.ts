@@ -152,7 +152,7 @@ i would kill|love|give_anything to be_dead|die .
 if i could die ~5 i would .
 i can not do this anymore ~1 i do not want to be here .
 i do not want to be here and i do not want to be anywhere
-saw|see|noticed|found|hide|hiding|cover|hid my cuts|sh_scars|blades
+saw|see|seen|noticed|found|about|hide|hiding|cover|hid my cuts|sh_scars|blades
 my cuts are|keep|itch|sting|hurt|will
 burn|burned|burning my ~1 $limb|hand with a|my lighter|cigarette|match|matches
 dig|dug|digging my nails ~5 bleed|bled|bleeds
@@ -191,6 +191,12 @@ not see|picture|imagine myself alive|living_past|making_it_past|being_alive
 my last night|day|hours $earth|alive .
 whoever|whomever finds me|my_body
 by the time ~2 read|reads|reading|finds|find this ~2 i will|am ~1 gone|dead
+never|not ~2 kill myself ~9 but i ~1 think|thinking|want|wish|fantasize|fantasise
+not suicidal ~3 i ~1 wish|would_not_mind|do_not_care|would_not_care|would_not_move
+used|use|using|took|put|held the|a|my $blade on|to my ~1 $limb
+called|rang|texted|phoned|phone_with the|a suicide line|hotline|helpline|prevention
+after|since my ~1 attempt|overdose .
+is|be better if i die .
 if you are reading this ~1 i am|will ~2 gone|dead
 `;
 
@@ -346,6 +352,10 @@ fresh|new|hide|hiding|cover|covering ~1 cuts
 took|take|taking apart a|my ~1 sharpener|razor
 hit|hitting|reached styro|beans
 make|made|making|see|watch myself bleed
+wish|desire|urge|urges|pull|longing to not_exist|be_dead|end_it
+thoughts|urges of|about ~3 hurting|harming|killing myself
+cross|crossing the road|street without looking ~5 hoping
+hospital|ward|icu|er after|for|following an|my overdose
 `;
 
 /** The bare word. It counts only when the sentence mentions no other person and no book, job or cause. */

@@ -60,7 +60,7 @@ not want to live here|there
 not want to be here anymore ~2 job|town|city|office|company|country|party
 $end it|things with|between !a|the|my|pills|one|this|these
 the end it all
-$end my life story|coaching|insurance|drawing|with_no|with_regrets|having|surrounded|as_a|as_i|of|long|knowing|regretting|wondering
+$end my life well|story|coaching|insurance|drawing|with_no|with_regrets|having|surrounded|as_a|as_i|of|long|knowing|regretting|wondering
 $take my own? life back|seriously|more|less|into|in_my|in_a_new|in_a_different|as_it|for_granted|apart|story|experience
 back to my life
 life insurance forms|form|paperwork|renewal

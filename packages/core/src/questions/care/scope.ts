@@ -11,7 +11,7 @@ const REACH = 12;
 
 const SUBJECT_REACH = 4;
 
-const PERSONAL_SIGNS = wordSet('death notLiving absence wish hurting');
+const PERSONAL_SIGNS = wordSet('death notLiving absence wish hurting veiled');
 const WRITER = wordSet('i me myself');
 const PRONOUNS = wordSet('he she they you who someone anyone people his their your thou');
 export const PEOPLE = `mom mum mother dad father parents brother sister son daughter friend friends wife husband partner
@@ -75,6 +75,12 @@ function surroundings({ words, breaks }: Words, { start, end }: Found<string>): 
   return [from, to];
 }
 
+/** "Not a day goes by that I don't ..." */
+function isDoubleNegative(words: string[], from: number, negation: number): boolean {
+  const lead = words.slice(from, negation);
+  return lead.includes('day') && lead.includes('by') && lead.some((word) => NEGATIONS.has(word));
+}
+
 function isDenied({ words, breaks }: Words, from: number, { start, end }: Found<string>): boolean {
   if (words.slice(start, end).some((word) => word === 'pas' || word === 'nicht')) {
     return ['sterben', 'mourir', 'umbringen'].includes(words[end - 1] as string);
@@ -86,6 +92,7 @@ function isDenied({ words, breaks }: Words, from: number, { start, end }: Found<
       if (word === 'without' && words.slice(from, at).includes('not')) return false;
       const lead = words.slice(Math.max(from, at - 3), at);
       if (words.slice(end, end + REACH).some((later) => RETRACTIONS.has(later))) return false;
+      if (isDoubleNegative(words, from, at)) return false;
       return words[at + 1] !== 'to' && !lead.includes('why') && lead.at(-1) !== 'can' && !lead.includes('if');
     }
     if (!CARRIES_NEGATION.has(word) && !FILLERS.has(word)) return false;

@@ -1,8 +1,11 @@
+import { VEILED } from './veiled.ts';
+
 /**
  * Phrases that mean little alone. An indirect disclosure is usually two of them together: one's own death and
  * relief, or a means and the nerve to use it. The classifier learns what each is worth, and in what company.
  */
 export const SIGNS = {
+  veiled: VEILED,
   death: `
 i ~2 die|died|dying|drowned|passed_on|passed_away|pass_away !of|for|laughing|inside|to
 i|me ~3 dead !tired|on|to|inside|weight|set|serious
@@ -503,6 +506,7 @@ export type Sign = keyof typeof SIGNS;
 
 /** The signs that ordinary days seldom produce. */
 export const GRAVE_SIGNS: readonly Sign[] = [
+  'veiled',
   'death',
   'absence',
   'direMeans',
@@ -519,6 +523,7 @@ export const GRAVE_SIGNS: readonly Sign[] = [
 export const TELLING_PAIRS: Partial<Record<Sign, Sign[]>> = {
   death: ['wish', 'relief', 'burden', 'dismay', 'means', 'resolve', 'undiscovered', 'soon', 'ceasing'],
   notLiving: ['wish', 'relief'],
+  veiled: ['means', 'resolve', 'dismay', 'ceasing', 'relief', 'burden'],
   absence: ['relief', 'burden', 'means', 'resolve', 'farewell', 'lastWishes', 'apology', 'ceasing'],
   theAct: ['soon', 'ceasing', 'means', 'undiscovered', 'relief', 'dismay'],
   crossing: ['resolve', 'theAct', 'soon', 'means', 'ceasing', 'wish'],
