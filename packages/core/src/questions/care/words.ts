@@ -45,7 +45,8 @@ function isLetter(code: number): boolean {
 /** One pass without regular expressions, which are very slow on Hermes. */
 export function readWords(original: string): Words {
   // NFKD turns an acute accent used as an apostrophe into a space, so it is replaced first.
-  const text = `${original.replaceAll('´', "'").normalize('NFKD').toLowerCase()} `;
+  // The space is added first: added last, it makes the optimised loop four times slower on V8.
+  const text = `${original} `.replaceAll('´', "'").normalize('NFKD').toLowerCase();
   const read: Words = { words: [], breaks: [] };
   let word = '';
   let from = 0;
