@@ -2,9 +2,11 @@ import {
   createCipheriv,
   createDecipheriv,
   createHmac,
+  createSecretKey,
   hkdfSync,
   randomBytes,
   timingSafeEqual,
+  type KeyObject,
 } from 'node:crypto';
 
 type Purpose =
@@ -32,7 +34,8 @@ const IV_BYTES = 12;
 const TAG_BYTES = 16;
 
 export function deriveKeys(secret: string): Keys {
-  const derive = (use: string): Buffer => Buffer.from(hkdfSync('sha256', secret, '', use, 32));
+  const derive = (use: string): KeyObject =>
+    createSecretKey(Buffer.from(hkdfSync('sha256', secret, '', use, 32)));
   const hashKey = derive('hash');
   const sealKey = derive('seal');
   const hash: Keys['hash'] = (purpose, value) =>

@@ -27,8 +27,10 @@ export function subscriptions(db: Database, keys: Keys): Subscriptions {
     keys.hash('subscription', `${store}:${reference}`);
   const find = (within: Database, id: string): Promise<SubscriptionRow | undefined> =>
     within.selectFrom('subscriptions').selectAll().where('id', '=', id).executeTakeFirst();
-  const ownedBy: Subscriptions['ownedBy'] = (owner) =>
-    db.selectFrom('subscriptions').selectAll().where('owner', '=', owner).execute();
+  // Every question asks this, and building the query costs more than running it.
+  const byOwner = db.selectFrom('subscriptions').selectAll().where('owner', '=', '').compile();
+  const ownedBy: Subscriptions['ownedBy'] = async (owner) =>
+    (await db.executeQuery<SubscriptionRow>({ ...byOwner, parameters: [owner] })).rows;
 
   const record: Subscriptions['record'] = (store, standing, claim) =>
     db.transaction().execute(async (transaction) => {
